@@ -1,0 +1,2 @@
+// PENDING
+export const PagePreview = (_: { pageId: string; width: number; height: number }): null => null;

@@ -1,0 +1,3 @@
+// PENDING
+export const BackupScreen = (): null => null;
+export const BackupRow = (): null => null;

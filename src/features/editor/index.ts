@@ -1,0 +1,2 @@
+// PENDING
+export const EditorScreen = (): null => null;

@@ -1,0 +1,2 @@
+// PENDING
+export const HomeTab = (): null => null;
