@@ -1,0 +1,71 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { MEDIA_FOLDER, type StoredPath } from './paths';
+import type { Disk } from './types';
+
+const rootOf = (path: StoredPath): Directory =>
+    path.startsWith(MEDIA_FOLDER) ? Paths.document : Paths.cache;
+const fileAt = (path: StoredPath): File => new File(rootOf(path), path);
+const folderAt = (path: StoredPath): Directory => new Directory(rootOf(path), path);
+
+/** The `file://` address of a file or folder, whether or not it exists. */
+export const nativeUri = (path: StoredPath): string => fileAt(path).uri;
+
+function destination(path: StoredPath): File {
+    const file = fileAt(path);
+    file.parentDirectory.create({ intermediates: true, idempotent: true });
+    return file;
+}
+
+export const disk: Disk = {
+    async writeInPieces(path, produce) {
+        const file = fileAt(path);
+        file.create({ intermediates: true, overwrite: true });
+        const handle = file.open(FileMode.WriteOnly);
+        try {
+            await produce(async (bytes) => handle.writeBytes(bytes));
+        } finally {
+            handle.close();
+        }
+    },
+
+    readFile: async (path) => fileAt(path).bytes(),
+
+    async readRange(path, start, length) {
+        const handle = fileAt(path).open(FileMode.ReadOnly);
+        try {
+            handle.offset = start;
+            return handle.readBytes(length);
+        } finally {
+            handle.close();
+        }
+    },
+
+    async fileSize(path) {
+        const file = fileAt(path);
+        return file.exists ? file.size : null;
+    },
+
+    async listFolder(path) {
+        const folder = folderAt(path);
+        const entries = folder.exists ? folder.list() : [];
+        return entries.map((entry) => ({ name: entry.name, isFolder: entry instanceof Directory }));
+    },
+
+    moveFile: async (from, to) => fileAt(from).move(destination(to), { overwrite: true }),
+
+    async removePath(path) {
+        [fileAt(path), folderAt(path)].find((entry) => entry.exists)?.delete();
+    },
+
+    fileUri: async (path) => nativeUri(path),
+
+    releaseUri: () => undefined,
+
+    async takeIn(uri, to) {
+        // A file:// address is the app's own copy. Android's content:// is the user's original.
+        const relocate = uri.startsWith('file:') ? 'move' : 'copy';
+        await new File(uri)[relocate](destination(to), { overwrite: true });
+    },
+
+    freeSpace: async () => Paths.availableDiskSpace,
+};

@@ -1,0 +1,32 @@
+import type { StoredPath } from './paths';
+
+export type Bytes = Uint8Array<ArrayBuffer>;
+
+export type Append = (bytes: Uint8Array) => Promise<void>;
+
+export interface FolderEntry {
+    readonly name: string;
+    readonly isFolder: boolean;
+}
+
+/** What each platform provides. Whatever writes makes missing folders and replaces an old file. */
+export interface Disk {
+    /** Writes a file piece by piece. */
+    writeInPieces(path: StoredPath, produce: (append: Append) => Promise<void>): Promise<void>;
+    readFile(path: StoredPath): Promise<Bytes>;
+    /** Gives fewer bytes where the file ends first. */
+    readRange(path: StoredPath, start: number, length: number): Promise<Bytes>;
+    /** Null when there is no such file. */
+    fileSize(path: StoredPath): Promise<number | null>;
+    /** Empty when there is no such folder. */
+    listFolder(path: StoredPath): Promise<FolderEntry[]>;
+    moveFile(from: StoredPath, to: StoredPath): Promise<void>;
+    /** Removes a file, or a folder with all that it holds. One that is absent is no error. */
+    removePath(path: StoredPath): Promise<void>;
+    /** An address for players, viewers and native modules. Give it to `releaseUri` when done. */
+    fileUri(path: StoredPath): Promise<string>;
+    releaseUri(uri: string): void;
+    /** Stores what a picker, camera or recorder made, without holding it in memory. */
+    takeIn(uri: string, to: StoredPath): Promise<void>;
+    freeSpace(): Promise<number>;
+}
