@@ -26,16 +26,12 @@ export const FileMode = { ReadOnly: 'r', WriteOnly: 'r+' };
 
 class Entry {
     constructor(base, ...names) {
+        if (/[ [\]^|{}]/.test(base.path ? '' : base))
+            throw new Error(`Illegal character in ${base}`);
         this.path = path.join(base.path ?? fileURLToPath(base), ...names);
-    }
-    get uri() {
-        return pathToFileURL(this.path).href;
     }
     get name() {
         return path.basename(this.path);
-    }
-    get parentDirectory() {
-        return new Directory(pathToFileURL(path.dirname(this.path)).href);
     }
     get stat() {
         return fs.statSync(this.path, { throwIfNoEntry: false });
@@ -47,6 +43,9 @@ class Entry {
 }
 
 export class Directory extends Entry {
+    get uri() {
+        return `${pathToFileURL(this.path).href}/`;
+    }
     get exists() {
         return this.stat?.isDirectory() ?? false;
     }
@@ -62,6 +61,9 @@ export class Directory extends Entry {
 }
 
 export class File extends Entry {
+    get uri() {
+        return pathToFileURL(this.path).href;
+    }
     get exists() {
         return this.stat?.isFile() ?? false;
     }

@@ -2,18 +2,21 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { MEDIA_FOLDER, type StoredPath } from './paths';
 import type { Disk } from './types';
 
-const rootOf = (path: StoredPath): Directory =>
-    path.startsWith(MEDIA_FOLDER) ? Paths.document : Paths.cache;
-const fileAt = (path: StoredPath): File => new File(rootOf(path), path);
-const folderAt = (path: StoredPath): Directory => new Directory(rootOf(path), path);
-
 /** The `file://` address of a file or folder, whether or not it exists. */
-export const nativeUri = (path: StoredPath): string => fileAt(path).uri;
+export function nativeUri(path: StoredPath): string {
+    const root = path.startsWith(MEDIA_FOLDER) ? Paths.document : Paths.cache;
+    // The library's own joining leaves characters such as [ and ^, which Android then refuses.
+    return root.uri + path.split('/').map(encodeURIComponent).join('/');
+}
 
-function destination(path: StoredPath): File {
-    const file = fileAt(path);
-    file.parentDirectory.create({ intermediates: true, idempotent: true });
-    return file;
+const fileAt = (path: StoredPath): File => new File(nativeUri(path));
+const folderAt = (path: StoredPath): Directory => new Directory(nativeUri(path));
+
+/** A file that is about to be written, with its folder made. */
+export function destination(path: StoredPath): File {
+    const parent = path.slice(0, path.lastIndexOf('/')) as StoredPath;
+    folderAt(parent).create({ intermediates: true, idempotent: true });
+    return fileAt(path);
 }
 
 export const disk: Disk = {

@@ -25,7 +25,8 @@ export async function withTempFolder<T>(work: (folder: StoredPath) => Promise<T>
     try {
         return await work(folder);
     } finally {
-        await disk.removePath(folder);
+        // A failure here says nothing of `work`, and the next launch clears the folder.
+        await disk.removePath(folder).catch(() => undefined);
     }
 }
 

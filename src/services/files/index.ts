@@ -12,14 +12,16 @@ export const {
     takeIn,
     writeInPieces,
 } = disk;
+export { joinBytes, uint32At, uint32Bytes } from './bytes';
 export { clearTempFolders, listFiles, newTempFolder, withTempFolder, writeFile } from './folders';
 export {
     CACHE_FOLDER,
     cachePath,
     childPath,
+    fileName,
     MEDIA_FOLDER,
     mediaPath,
-    staysInside,
+    TEMP_FOLDER,
     type StoredPath,
 } from './paths';
 export { pickDocument, type PickedDocument } from './pickDocument';

@@ -5,13 +5,13 @@ export const MEDIA_FOLDER = 'media' as StoredPath;
 export const CACHE_FOLDER = 'cache' as StoredPath;
 export const TEMP_FOLDER = 'temp' as StoredPath;
 
-/** Whether a relative path stays below the folder that it is joined to. */
-export function staysInside(relativePath: string): boolean {
-    return relativePath.split('/').every((name) => !/^\.{0,2}$|[\\\0]/.test(name));
-}
+const ESCAPING_NAME = /^\.{0,2}$|[\\\0]/;
 
+/** Throws for a path that would not stay below `folder`. */
 export function childPath(folder: StoredPath, relativePath: string): StoredPath {
-    if (!staysInside(relativePath)) throw new Error(`"${relativePath}" leaves its folder`);
+    if (relativePath.split('/').some((name) => ESCAPING_NAME.test(name))) {
+        throw new Error(`"${relativePath}" leaves its folder`);
+    }
     return `${folder}/${relativePath}` as StoredPath;
 }
 

@@ -1,6 +1,5 @@
-import type { StoredPath } from '@/services/files';
+import { fileName, type StoredPath } from '@/services/files';
 import { blobAt } from '@/services/files/disk.web';
-import { fileName } from '@/services/files/paths';
 
 export async function shareFile(path: StoredPath, mimeType: string): Promise<void> {
     const link = document.createElement('a');

@@ -1,0 +1,1 @@
+export { BrokenSealError, openSealedFile, sealFile } from './sealedFile';
