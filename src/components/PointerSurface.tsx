@@ -23,7 +23,7 @@ function everyPointer(onSamples: PointerSurfaceProps['onSamples']): Simultaneous
         .onTouchesUp((event, gesture) => {
             'worklet';
             onSamples(samplesOfTouches(event, 'up', performance.now()));
-            if (event.numberOfTouches === 0) gesture.end();
+            if (event.changedTouches.length >= event.allTouches.length) gesture.end();
         })
         // The gesture is already ending here. Ending it again would re-enter Android's handler.
         .onTouchesCancelled((event) => {
@@ -32,6 +32,11 @@ function everyPointer(onSamples: PointerSurfaceProps['onSamples']): Simultaneous
         });
 
     const hover = Gesture.Hover()
+        // On Android a hover outlives the contact, and while it lasts no other view gets a touch.
+        .onTouchesDown((_, gesture) => {
+            'worklet';
+            gesture.fail();
+        })
         .onUpdate((event) => {
             'worklet';
             onSamples(samplesOfHover(event, 'hover', performance.now()));

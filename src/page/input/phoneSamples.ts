@@ -42,7 +42,7 @@ const STOCK_KINDS: Kinds = { 1: 'pen', 2: 'mouse' };
 /** The two stylus buttons, and the mouse buttons that older pens report in their place. */
 const SIDE_BUTTONS = 32 | 64 | 2 | 4;
 const HISTORY_STRIDE = 4;
-/** Android goes on sending hover updates during a contact, so they must not pass for it. */
+/** Hover is a gesture of its own, whose end may be reported after the contact has begun. */
 const HOVER_ID = -2;
 
 function kindOf({ toolType, touchType }: PhonePointer, event: PhoneEvent): PointerSample['kind'] {
