@@ -1,12 +1,10 @@
-import * as v from 'valibot';
-import { listFiles, MEDIA_FOLDER, mediaPath, removePath } from '@/services/files';
+import { cachePath, listFiles, MEDIA_FOLDER, mediaPath, removePath } from '@/services/files';
 import { read } from './connection';
+import { mediaRefs } from './mediaRefs';
 import type { Sql } from './sql';
 
 const PHOTO_FOLDER = 'photos/';
 const UNUSED_PDF = 'NOT EXISTS (SELECT 1 FROM pages WHERE pdf_id = imported_pdfs.id)';
-
-const PhotoPayload = v.pipe(v.string(), v.parseJson(), v.object({ filePath: v.string() }));
 
 const holds = new Set<symbol>();
 
@@ -29,23 +27,8 @@ export async function withMediaHeld<T>(work: () => Promise<T>): Promise<T> {
     }
 }
 
-/** The file that an image element's stored payload names. Null when the payload is damaged. */
-export function photoPathIn(payload: unknown): string | null {
-    const parsed = v.safeParse(PhotoPayload, payload);
-    return parsed.success ? parsed.output.filePath : null;
-}
-
 async function unnamedFiles(sql: Sql, files: readonly string[]): Promise<string[]> {
-    const rows = await sql.all<{ file_path: string }>(
-        'SELECT file_path FROM imported_pdfs UNION SELECT file_path FROM recordings',
-    );
-    const images = await sql.all<{ payload: unknown }>(
-        "SELECT payload FROM elements WHERE type NOT IN ('textbox', 'table', 'shape')",
-    );
-    const named = new Set([
-        ...rows.map((row) => row.file_path),
-        ...images.map((image) => photoPathIn(image.payload)),
-    ]);
+    const named = new Set((await mediaRefs(sql)).map((ref) => ref.path));
     // A damaged row might name any of the photos.
     const keepsPhotos = named.has(null);
     return files.filter(
@@ -63,5 +46,9 @@ export async function sweepMedia(): Promise<void> {
         await sql.run(`DELETE FROM imported_pdfs WHERE ${UNUSED_PDF}`);
         return unnamedFiles(sql, files);
     });
-    for (const stray of strays) await removePath(mediaPath(stray));
+    for (const stray of strays) {
+        // What is made from a media file, such as a PDF's page images, is cached under its path.
+        await removePath(cachePath(stray));
+        await removePath(mediaPath(stray));
+    }
 }
