@@ -1,0 +1,181 @@
+import { create } from 'zustand';
+import { newId } from '@/page/model/ids';
+import type { AudioMark } from '@/page/model/stroke';
+import { microphone, type Capture } from '@/services/audio';
+import {
+    addRecording,
+    findRecording,
+    listUnsavedRecordings,
+    updateRecording,
+    type Recording,
+} from '@/services/database/recordings';
+import { takingTurns } from '@/services/turns';
+import { limitReached, recordingAllowance } from '../utils/limits';
+import { saveRecording } from '../utils/saveRecording';
+import { setNotice, type Notice } from './notice';
+
+const WATCH_INTERVAL_MS = 500;
+
+/** `interrupted` is a pause that the system made, as iOS does for a call. */
+export type Phase = 'recording' | 'paused' | 'interrupted' | 'saving';
+
+export interface Take {
+    readonly recording: Recording;
+    readonly capture: Capture;
+    readonly phase: Phase;
+    /** When this phase began, by the clock and in recorded time. */
+    readonly since: { readonly epochMs: number; readonly recordedMs: number };
+}
+
+export const useRecorder = create<{ take: Take | null; recordedMs: number }>(() => ({
+    take: null,
+    recordedMs: 0,
+}));
+
+const inTurn = takingTurns();
+let watcher: ReturnType<typeof setInterval> | undefined;
+
+function enter(phase: Phase, { recording, capture }: Pick<Take, 'recording' | 'capture'>): void {
+    const recordedMs = Math.max(capture.recordedMs(), useRecorder.getState().recordedMs);
+    const since = { epochMs: Date.now(), recordedMs };
+    useRecorder.setState({ take: { recording, capture, phase, since }, recordedMs });
+}
+
+async function finish(take: Take, cause: Notice | null): Promise<Recording | null> {
+    clearInterval(watcher);
+    useRecorder.setState({ take: { ...take, phase: 'saving' } });
+    // The frames are on the disk already, also when the recorder has died and can't be stopped.
+    await take.capture.stop().catch(() => undefined);
+    try {
+        const saved = await saveRecording(take.recording);
+        setNotice(saved ? cause : 'nothingRecorded');
+        return saved;
+    } catch {
+        setNotice('notSaved');
+        return null;
+    } finally {
+        useRecorder.setState({ take: null, recordedMs: 0 });
+    }
+}
+
+/** Runs a step on the take, if there still is one. A failure ends the take and keeps its audio. */
+function withTake(step: (take: Take) => Promise<unknown>): Promise<void> {
+    return inTurn(async () => {
+        const { take } = useRecorder.getState();
+        if (take) await step(take).catch(() => finish(take, 'stoppedOutside'));
+    });
+}
+
+async function watch(take: Take): Promise<unknown> {
+    const { capture, phase, recording } = take;
+    const isRunning = capture.isRunning();
+    // After a call or a spell in the background, expo-audio also resumes what the student paused.
+    if (phase === 'paused' && isRunning) await capture.pause();
+    if (phase === 'recording' && !isRunning) enter('interrupted', take);
+    if (phase === 'interrupted' && isRunning) enter('recording', take);
+    if (phase === 'recording') useRecorder.setState({ recordedMs: capture.recordedMs() });
+
+    const limit = await limitReached(useRecorder.getState().recordedMs);
+    const noteIsGone = !(await findRecording(recording.id));
+    return (limit || noteIsGone) && finish(take, limit);
+}
+
+async function endedByItself(take: Take): Promise<unknown> {
+    // By the clock, since a recorder that has ended forgets its time.
+    const sinceMs = take.phase === 'recording' ? Date.now() - take.since.epochMs : 0;
+    return finish(take, (await limitReached(take.since.recordedMs + sinceMs)) ?? 'stoppedOutside');
+}
+
+/** False when one could not be saved. It is kept for the next try. */
+async function saveLeftovers(): Promise<boolean> {
+    try {
+        for (const recording of await listUnsavedRecordings()) {
+            setNotice((await saveRecording(recording)) ? 'recovered' : 'nothingRecorded');
+        }
+        await microphone.discard();
+        return true;
+    } catch {
+        setNotice('notSaved');
+        return false;
+    }
+}
+
+async function begin(noteId: string): Promise<void> {
+    setNotice(null);
+    if (!(await microphone.allow())) return setNotice('denied');
+    if (!(await saveLeftovers())) return;
+    const maxBytes = await recordingAllowance();
+    if (maxBytes === null) return setNotice('noRoom');
+
+    const id = newId();
+    const recording: Recording = {
+        id,
+        noteId,
+        filePath: `audio/${id}.frames`,
+        startedAt: Date.now(),
+        durationMs: 0,
+        state: 'recording',
+    };
+    const capture = await microphone.start({ maxBytes, onEnd: () => void withTake(endedByItself) });
+    await addRecording(recording).catch(async (error: unknown) => {
+        await capture.stop();
+        throw error;
+    });
+    enter('recording', { recording, capture });
+    watcher = setInterval(() => void withTake(watch), WATCH_INTERVAL_MS);
+}
+
+export function startRecording(noteId: string): Promise<void> {
+    return inTurn(async () => {
+        if (!useRecorder.getState().take) await begin(noteId).catch(() => setNotice('notStarted'));
+    });
+}
+
+async function switchTo(state: 'recording' | 'paused', take: Take): Promise<void> {
+    await (state === 'paused' ? take.capture.pause() : take.capture.resume());
+    enter(state, take);
+    await updateRecording({ ...take.recording, state, durationMs: take.capture.recordedMs() });
+}
+
+export function pauseRecording(): Promise<void> {
+    return withTake(async (take) => take.phase === 'recording' && switchTo('paused', take));
+}
+
+export function resumeRecording(): Promise<void> {
+    return withTake(async (take) => {
+        if (take.phase === 'paused') await switchTo('recording', take);
+        if (take.phase !== 'interrupted') return;
+        // iOS may have closed the file, and recording into it again would start it over.
+        await finish(take, null);
+        void startRecording(take.recording.noteId);
+    });
+}
+
+/** Stops and saves the running recording, if there is one. */
+export function finishRecording(): Promise<Recording | null> {
+    return inTurn(async () => {
+        const { take } = useRecorder.getState();
+        return take && finish(take, null);
+    });
+}
+
+/** Saves what a killed app or a full disk left unsaved. */
+export function recoverRecordings(): Promise<void> {
+    return inTurn(async () => {
+        if (!useRecorder.getState().take) await saveLeftovers();
+    });
+}
+
+/** The moment of the note's running recording at a time just past. Null while it is paused. */
+export function audioMarkAt(noteId: string, epochMs: number): AudioMark | null {
+    const { take } = useRecorder.getState();
+    if (take?.recording.noteId !== noteId || take.phase === 'saving') return null;
+    const { recording, capture, phase, since } = take;
+    if (phase !== 'recording' && epochMs >= since.epochMs) return null;
+
+    const offsetMs =
+        phase === 'recording'
+            ? Math.max(since.recordedMs, capture.recordedMs() - (Date.now() - epochMs))
+            : Math.max(0, since.recordedMs - (since.epochMs - epochMs));
+    return { recordingId: recording.id, offsetMs: Math.round(offsetMs) };
+}

@@ -1,0 +1,10 @@
+import { requestNotificationPermissionsAsync } from 'expo-audio';
+import { Platform } from 'react-native';
+
+const ANDROID_13 = 33;
+
+/** Android records in the background only under a notification, which needs leave from 13 on. */
+export async function allowBackgroundRecording(): Promise<boolean> {
+    if (Number(Platform.Version) < ANDROID_13) return true;
+    return (await requestNotificationPermissionsAsync()).granted;
+}

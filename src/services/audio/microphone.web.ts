@@ -1,0 +1,119 @@
+// expo-audio's web recorder holds everything in memory until it stops, so a closed tab would lose
+// the lecture. This one stores each second as it passes.
+import { requestRecordingPermissionsAsync } from 'expo-audio';
+import {
+    cachePath,
+    childPath,
+    joinBytes,
+    listFiles,
+    readFile,
+    removePath,
+    writeInPieces,
+} from '@/services/files';
+import { OPUS_FRAME_SAMPLES, OPUS_RATE, opusFrame } from './framings';
+import { tapSamples } from './sampleTap.web';
+import { BIT_RATE, type Microphone } from './types';
+
+/** A browser commits a file only when it is closed, so the stream is a folder of numbered pieces. */
+const PIECES = cachePath('capture');
+const FRAMES_PER_PIECE = OPUS_RATE / OPUS_FRAME_SAMPLES;
+const SOUND = { sampleRate: OPUS_RATE, numberOfChannels: 1 };
+// These filters suit a call, and would mute a distant lecturer.
+const UNFILTERED = { echoCancellation: false, noiseSuppression: false };
+
+interface PieceWriter {
+    add(samples: Float32Array<ArrayBuffer>): void;
+    close(): Promise<void>;
+}
+
+function openPieceWriter(onFailure: () => void): PieceWriter {
+    const frames: Uint8Array[] = [];
+    let pieces = 0;
+    let samplesSeen = 0;
+    let writing = Promise.resolve();
+
+    const storePiece = (): void => {
+        const path = childPath(PIECES, String(pieces++));
+        const bytes = joinBytes(frames.splice(0));
+        writing = writing
+            .then(() => writeInPieces(path, (append) => append(bytes)))
+            .catch(onFailure);
+    };
+    const encoder = new AudioEncoder({
+        error: onFailure,
+        output(chunk) {
+            const packet = new Uint8Array(chunk.byteLength);
+            chunk.copyTo(packet);
+            if (frames.push(opusFrame(packet)) === FRAMES_PER_PIECE) storePiece();
+        },
+    });
+    encoder.configure({ ...SOUND, codec: 'opus', bitrate: BIT_RATE });
+
+    return {
+        add(data) {
+            if (encoder.state === 'closed') return;
+            const timestamp = (samplesSeen * 1e6) / OPUS_RATE;
+            const numberOfFrames = data.length;
+            const block = new AudioData({
+                ...SOUND,
+                format: 'f32',
+                timestamp,
+                numberOfFrames,
+                data,
+            });
+            samplesSeen += numberOfFrames;
+            encoder.encode(block);
+            block.close();
+        },
+        async close() {
+            await encoder.flush();
+            encoder.close();
+            storePiece();
+            await writing;
+        },
+    };
+}
+
+export const microphone: Microphone = {
+    allow: async () => (await requestRecordingPermissionsAsync()).granted,
+
+    openSettings: null,
+
+    async start({ onEnd }) {
+        const writer = openPieceWriter(onEnd);
+        const stream = await navigator.mediaDevices.getUserMedia({ audio: UNFILTERED });
+        const track = stream.getAudioTracks()[0]!;
+        track.onended = onEnd;
+        const context = new AudioContext({ sampleRate: OPUS_RATE, latencyHint: 'playback' });
+        try {
+            await tapSamples(context, stream, writer.add);
+            await context.resume();
+        } catch (error) {
+            track.stop();
+            throw error;
+        }
+        const startTime = context.currentTime;
+
+        return {
+            recordedMs: () => (context.currentTime - startTime) * 1000,
+            isRunning: () => context.state === 'running',
+            pause: () => context.suspend(),
+            resume: () => context.resume(),
+            async stop() {
+                track.stop();
+                await context.close();
+                await writer.close();
+            },
+        };
+    },
+
+    async collect(path) {
+        const names = (await listFiles(PIECES)).sort((a, b) => Number(a) - Number(b));
+        await writeInPieces(path, async (append) => {
+            for (const name of names) await append(await readFile(childPath(PIECES, name)));
+        });
+        await removePath(PIECES);
+    },
+
+    discard: () => removePath(PIECES),
+};

@@ -1,0 +1,32 @@
+const NAME = 'sample-tap';
+
+// The audio thread hands over 128 samples at a time. Tenths of a second spare the main thread.
+const PROCESSOR = `
+registerProcessor('${NAME}', class extends AudioWorkletProcessor {
+    block = new Float32Array(128 * 40);
+    filled = 0;
+    process([[samples = new Float32Array(128)]]) {
+        this.block.set(samples, this.filled);
+        this.filled = (this.filled + samples.length) % this.block.length;
+        if (this.filled === 0) this.port.postMessage(this.block);
+        return true;
+    }
+});`;
+
+/** Hears a stream as blocks of mono samples, which queue up while the main thread is busy. */
+export async function tapSamples(
+    context: AudioContext,
+    stream: MediaStream,
+    onSamples: (samples: Float32Array<ArrayBuffer>) => void,
+): Promise<void> {
+    const source = URL.createObjectURL(new Blob([PROCESSOR], { type: 'text/javascript' }));
+    await context.audioWorklet.addModule(source);
+    URL.revokeObjectURL(source);
+    const tap = new AudioWorkletNode(context, NAME, {
+        numberOfOutputs: 0,
+        channelCount: 1,
+        channelCountMode: 'explicit',
+    });
+    tap.port.onmessage = ({ data }) => onSamples(data);
+    context.createMediaStreamSource(stream).connect(tap);
+}

@@ -1,0 +1,14 @@
+/** Makes a queue in which each piece of work waits for the last, however that ended. */
+export function takingTurns(): <T>(work: () => Promise<T>) => Promise<T> {
+    let last: Promise<unknown> = Promise.resolve();
+    return (work) => {
+        const result = last.then(work);
+        last = result.catch(() => undefined);
+        return result;
+    };
+}
+
+/** Lets input and drawing through, in the middle of long work on the JS thread. */
+export function nextTurn(): Promise<void> {
+    return new Promise((resolve) => setTimeout(resolve));
+}
