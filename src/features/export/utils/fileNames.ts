@@ -1,0 +1,23 @@
+/** At four bytes each, with a number and an extension, this is within every system's 255. */
+const LONGEST_NAME = 60;
+const UNSAFE = /[^\p{L}\p{N}\p{M}()&+,'_-]+|[\uFE00-\uFE0F\u20E3]/gu;
+const WINDOWS_DEVICE = /^(con|prn|aux|nul|com\d|lpt\d)$/i;
+
+/** A title as a name that any file system and ZIP tool takes: no slashes, dots or emoji. */
+export function safeName(title: string, fallback: string): string {
+    const words = title.normalize('NFC').replace(UNSAFE, ' ').replace(/ +/g, ' ').trim();
+    const name = Array.from(words).slice(0, LONGEST_NAME).join('').trim() || fallback;
+    return WINDOWS_DEVICE.test(name) ? `${name}_` : name;
+}
+
+/** Names the entries of one folder, numbering those that would clash in any letter case. */
+export function distinctNames(): (name: string) => string {
+    const taken = new Set<string>();
+    const keyOf = (name: string): string => name.toLowerCase().toUpperCase();
+    return (name) => {
+        let distinct = name;
+        for (let count = 2; taken.has(keyOf(distinct)); count++) distinct = `${name} (${count})`;
+        taken.add(keyOf(distinct));
+        return distinct;
+    };
+}
