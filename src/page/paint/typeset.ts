@@ -1,27 +1,107 @@
-import type { SkCanvas, SkTypefaceFontProvider } from '@shopify/react-native-skia';
+import type { SkCanvas } from '@shopify/react-native-skia';
 import type { InkToken } from '@/theme/pagePalette';
 import type { PageContent } from '../model/content';
 import type { Change } from '../model/edit';
-import { elementBounds } from '../model/element';
-import { boundsOfSize, type Bounds, type Point } from '../model/geometry';
+import { elementBounds, type ElementOf } from '../model/element';
+import { boundsOfSize, inflate, overlaps, type Bounds, type Point } from '../model/geometry';
 import type { Page } from '../model/page';
+import { shapeOutline } from '../model/shapes';
+import { isListItem } from '../model/textLine';
+import { CELL_PADDING, cellId, isWorded, placeCells, type Worded } from '../text/cells';
+import {
+    boundsOfBlock,
+    LIST_INDENT,
+    placeLines,
+    takeSameRoom,
+    type PlacedLine,
+} from '../text/column';
+import type { Fonts } from '../text/fonts';
+import { paintText, type TextBlock } from '../text/paragraph';
+import { paintOutline } from './outline';
 
-// PENDING
+const TABLE_RULE = 0.8;
+/** How far accents and tall scripts may stand out of their row. */
+const OVERHANG = 8;
+const MARKER_WIDTH = 2 * LIST_INDENT;
+const MARKER_GAP = 7;
+
 export interface TypesetScene {
     readonly page: Page;
     readonly content: PageContent;
     /** Null when the page has no text. */
-    readonly fonts: SkTypefaceFontProvider | null;
+    readonly fonts: Fonts | null;
+    /** Lines and cells whose text an input is showing instead. */
+    readonly concealed?: ReadonlySet<string>;
     /** The token's colour on the ground at a place. */
     inkAt(token: InkToken, at: Point): string;
 }
 
+function paintShape(canvas: SkCanvas, scene: TypesetScene, shape: ElementOf<'shape'>): void {
+    const { kind, width, colourToken } = shape.payload;
+    const outline = shapeOutline(kind, shape.frame);
+    paintOutline(canvas, outline, width, scene.inkAt(colourToken, outline[0]![0]!));
+}
+
+function borderOf(cell: TextBlock): readonly Point[] {
+    const { x, y } = CELL_PADDING;
+    const frame = { x: cell.x - x, y: cell.y - y, w: cell.width + 2 * x, h: cell.height + 2 * y };
+    return shapeOutline('rectangle', frame)[0]!;
+}
+
+function markerOf({ x, y, height, number }: PlacedLine): TextBlock {
+    const text = number ? `${number}.` : '•';
+    const left = x - MARKER_GAP - MARKER_WIDTH;
+    return { text, style: 'body', align: 'right', x: left, y, width: MARKER_WIDTH, height };
+}
+
 /** Paints the shapes, tables, text boxes and typed lines within `region`. */
-export function paintTypeset(_canvas: SkCanvas, _scene: TypesetScene, _region: Bounds): void {}
+export function paintTypeset(canvas: SkCanvas, scene: TypesetScene, region: Bounds): void {
+    const { page, content, fonts, concealed } = scene;
+    const reach = inflate(region, OVERHANG);
+
+    const write = (block: TextBlock, token: InkToken, ground: Point = block): void => {
+        if (!fonts || !overlaps(boundsOfBlock(block), reach)) return;
+        paintText(canvas, fonts, block, scene.inkAt(token, ground));
+    };
+
+    const paintCells = (element: Worded): void => {
+        const { colourToken } = element.payload;
+        const cells = fonts ? placeCells(fonts, element) : [];
+        if (element.type === 'table') {
+            const colour = scene.inkAt(colourToken, element.frame);
+            paintOutline(canvas, cells.map(borderOf), TABLE_RULE, colour);
+        }
+        for (const cell of cells) {
+            if (!concealed?.has(cellId(element, cell))) write(cell, colourToken);
+        }
+    };
+
+    for (const element of content.elements) {
+        if (!overlaps(elementBounds(element), region)) continue;
+        if (element.type === 'shape') paintShape(canvas, scene, element);
+        else if (isWorded(element)) paintCells(element);
+    }
+    for (const placed of fonts ? placeLines(fonts, page, content.lines) : []) {
+        const { line } = placed;
+        if (isListItem(line)) write(markerOf(placed), line.colourToken, placed);
+        if (!concealed?.has(line.id)) write(placed, line.colourToken);
+    }
+}
+
+/** True of a keystroke that changes nothing but what the input itself shows. */
+function isUnseen({ before, after }: Change<'line'>, concealed?: ReadonlySet<string>): boolean {
+    if (!before || !after || !concealed?.has(after.id)) return false;
+    const kept = ['pageId', 'order', 'style', 'colourToken', 'listStart'] as const;
+    return kept.every((key) => before[key] === after[key]) && takeSameRoom(before, after);
+}
 
 /** The part of the page that looks different after the change. */
-export function typesetDamage(change: Change<'element' | 'line'>, page: Page): Bounds[] {
-    if (change.kind === 'line') return [boundsOfSize(page)];
+export function typesetDamage(
+    change: Change<'element' | 'line'>,
+    page: Page,
+    concealed?: ReadonlySet<string>,
+): Bounds[] {
+    if (change.kind === 'line') return isUnseen(change, concealed) ? [] : [boundsOfSize(page)];
     return [change.before, change.after].flatMap((element) =>
         element ? [elementBounds(element)] : [],
     );

@@ -1,4 +1,1 @@
-import type { PageAssets } from '@/page/paint/pictures';
-
-// PENDING
-export const loadFonts: PageAssets['fonts'] = () => Promise.reject(new Error('PENDING'));
+export { bundledFonts, loadFonts } from './loadFonts';

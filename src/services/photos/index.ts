@@ -1,4 +1,3 @@
-import type { PageAssets } from '@/page/paint/pictures';
-
-// PENDING
-export const loadPhoto: PageAssets['photo'] = () => Promise.reject(new Error('PENDING'));
+export { loadPhoto } from './loadPhoto';
+export { NotAPictureError, pickPhoto, pickPhotoFile, type PickedPhoto } from './pickPhoto';
+export { storePhoto, type StoredPhoto } from './storePhoto';

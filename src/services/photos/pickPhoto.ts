@@ -1,0 +1,25 @@
+import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+import { pickDocument } from '../files';
+
+export interface PickedPhoto {
+    readonly uri: string;
+    readonly name: string;
+}
+
+export class NotAPictureError extends Error {}
+
+/** Opens the photo library. Null when the user backs out. */
+export async function pickPhoto(): Promise<PickedPhoto | 'denied' | null> {
+    const { granted } = await requestMediaLibraryPermissionsAsync();
+    if (!granted) return 'denied';
+    const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images' }).catch((cause) => {
+        throw new NotAPictureError('The picker could not read the file', { cause });
+    });
+    const [asset] = assets ?? [];
+    return asset ? { uri: asset.uri, name: asset.fileName ?? asset.uri } : null;
+}
+
+/** Opens the file picker, which needs no permission. */
+export function pickPhotoFile(): Promise<PickedPhoto | null> {
+    return pickDocument('image/*');
+}
