@@ -1,0 +1,131 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { Switch } from 'react-native';
+import { useColours } from '@/theme';
+import { Block } from './Block';
+import { Glyph, type Icon } from './Glyph';
+import { Label } from './Label';
+import { Tappable } from './Tappable';
+
+interface RowText {
+    label: string;
+    icon?: Icon;
+    /** A quiet line under the label. */
+    detail?: string;
+}
+
+const ROW = {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 'sm',
+    paddingHorizontal: 'm',
+    paddingVertical: 'sm',
+    minHeight: 56,
+} as const;
+
+/** A card of rows under an upper-case caption. */
+export function RowGroup({
+    caption,
+    children,
+}: {
+    caption?: string;
+    children: ReactNode;
+}): ReactNode {
+    return (
+        <Block gap="s">
+            {caption ? (
+                <Label variant="caption" role="heading" paddingLeft="xs">
+                    {caption}
+                </Label>
+            ) : null}
+            <Block
+                backgroundColor="card"
+                borderRadius="l"
+                borderWidth={1}
+                borderColor="hairline"
+                overflow="hidden"
+            >
+                {children}
+            </Block>
+        </Block>
+    );
+}
+
+function RowLead({ label, icon, detail }: RowText): ReactNode {
+    return (
+        <>
+            {icon && (
+                <Block padding="s" borderRadius="m" backgroundColor="recessed">
+                    <Glyph icon={icon} colour="accent" size={18} />
+                </Block>
+            )}
+            <Block flex={1}>
+                <Label>{label}</Label>
+                {detail ? <Label variant="detail">{detail}</Label> : null}
+            </Block>
+        </>
+    );
+}
+
+interface ValueRowProps extends RowText {
+    value?: string;
+    disabled?: boolean;
+    onPress?(): void;
+}
+
+export function ValueRow({ value, disabled, onPress, ...text }: ValueRowProps): ReactNode {
+    const content = (
+        <>
+            <RowLead {...text} />
+            {value ? (
+                <Label variant="detail" textAlign="right" style={{ maxWidth: '45%' }}>
+                    {value}
+                </Label>
+            ) : null}
+        </>
+    );
+    if (!onPress) return <Block {...ROW}>{content}</Block>;
+    const accessibilityHint = [value, text.detail].filter(Boolean).join('. ');
+    return (
+        <Tappable
+            {...ROW}
+            label={text.label}
+            accessibilityHint={accessibilityHint}
+            disabled={disabled}
+            onPress={onPress}
+        >
+            {content}
+            <Glyph icon={ChevronRight} colour="quiet" size={18} />
+        </Tappable>
+    );
+}
+
+interface SwitchRowProps extends RowText {
+    value: boolean;
+    onChange(value: boolean): void;
+}
+
+export function SwitchRow({ value, onChange, ...text }: SwitchRowProps): ReactNode {
+    const colours = useColours();
+    const thumb = value ? colours.onAccent : colours.quiet;
+    return (
+        <Tappable
+            {...ROW}
+            role="switch"
+            aria-checked={value}
+            label={text.label}
+            accessibilityHint={text.detail}
+            onPress={() => onChange(!value)}
+        >
+            <RowLead {...text} />
+            <Block aria-hidden style={{ pointerEvents: 'none' }}>
+                <Switch
+                    value={value}
+                    trackColor={{ false: colours.hairline, true: colours.accent }}
+                    thumbColor={thumb}
+                    {...{ activeThumbColor: thumb }}
+                />
+            </Block>
+        </Tappable>
+    );
+}

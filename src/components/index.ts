@@ -1,0 +1,18 @@
+export { ActionButton } from './ActionButton';
+export { Block } from './Block';
+export { Chip } from './Chip';
+export { Field } from './Field';
+export { BackButton, StackFrame, TabFrame, useBottomClearance } from './Frame';
+export { Glyph, type Icon } from './Glyph';
+export { IconButton } from './IconButton';
+export { Label } from './Label';
+export { Loaded, Notice, Spinner } from './Notice';
+export { ProgressBar } from './ProgressBar';
+export { RowGroup, SwitchRow, ValueRow } from './Rows';
+export { askToConfirm } from './sheet/askToConfirm';
+export { MenuRow, openMenu } from './sheet/MenuRow';
+export { askForName, NameForm } from './sheet/NameForm';
+export { askInSheet, openSheet } from './sheet/sheets';
+export { Tappable } from './Tappable';
+export { reportIfUnsaved, showFailure, showToast } from './toasts';
+export { useStored } from './useStored';
