@@ -112,6 +112,15 @@ export class Caret {
         this.stand(line, offset, lines);
     }
 
+    /** Stands `offset` characters into the lines that its own has become. */
+    carry(pieces: readonly TextLine[], offset: number): void {
+        const [first, ...rest] = pieces;
+        const { length } = first!.text;
+        if (rest.length > 0) this.jumps++;
+        if (offset > length && rest.length > 0) this.carry(rest, offset - length);
+        else this.stand(first!, offset);
+    }
+
     /** Stands in the line as the document now has it, or hides if it is gone. */
     stand(
         { id, pageId }: TextLine,

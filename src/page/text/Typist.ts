@@ -1,10 +1,12 @@
+import type { Edit } from '../model/edit';
 import type { NoteDocument } from '../model/NoteDocument';
+import { deletePage } from '../model/pageEdits';
 import { isListItem, type LineFormat, type TextLine } from '../model/textLine';
 import { Caret, type CaretPlace } from './Caret';
 import { placeLines, roomBelow } from './column';
 import { reflow, type FlowStep, type Unsettled } from './flow';
 import type { FontSource } from './fonts';
-import { cutToFit, lineChanges, retype, spliceLines } from './lineLists';
+import { holdsOnlyLines, lineChanges, retype, spliceLines } from './lineLists';
 import { PASTE_LIMIT, plainText, untouchedTail } from './plainText';
 import { TypingHistory } from './TypingHistory';
 
@@ -70,7 +72,7 @@ export class Typist {
         const above = this.caret.neighbour(-1);
         if (!above) return;
         // Blank rows that were never stored have nothing to delete.
-        if (!this.stored(above.pageId).includes(above)) return void this.caret.cross('left');
+        if (place.index >= this.stored(place.page.id).length) return void this.caret.cross('left');
         this.caret.jump(above, above.text.length);
         this.joinBelow();
     }
@@ -85,12 +87,21 @@ export class Typist {
         const joined = { ...line, style, align, colourToken, text: line.text + below.text };
 
         this.startStep();
-        const others = this.stored(below.pageId);
         const unsettled = this.unsettled(below.pageId, place);
-        this.history.record(lineChanges(others, spliceLines(others, others.indexOf(below), 1, [])));
+        this.history.record(this.removal(below));
         const lines = this.stored(line.pageId);
         this.replace({ ...place, lines }, [joined], below.text.length);
         this.flow(unsettled);
+    }
+
+    /** Removes a line, and its page too if that is paper with nothing else on it. */
+    private removal(line: TextLine): Edit {
+        const page = this.document.page(line.pageId)!;
+        const content = this.document.contentOf(line.pageId)!;
+        const { lines } = content;
+        return lines.length === 1 && holdsOnlyLines(content) && !page.pdfPageRef
+            ? deletePage(this.document.pages, page, content)
+            : lineChanges(lines, spliceLines(lines, lines.indexOf(line), 1, []));
     }
 
     private stored(pageId: string): readonly TextLine[] {
@@ -112,17 +123,14 @@ export class Typist {
     private replace(place: CaretPlace, lines: TextLine[], tail: number, isPlain = false): void {
         const { fonts, page, index } = place;
         const before = this.stored(page.id);
-        const fitted = lines.flatMap((line) => cutToFit(fonts, page, line));
         const kept = place.lines.slice(0, Math.max(before.length, index + 1));
-        const after = spliceLines(kept, index, 1, fitted);
+        const after = spliceLines(kept, index, 1, lines);
         const unsettled = this.unsettled(page.id, place);
         const placed = placeLines(fonts, page, after);
         this.history.record(lineChanges(before, after));
 
-        let last = fitted.length - 1;
-        while (last > 0 && tail > fitted[last]!.text.length) tail -= fitted[last--]!.text.length;
-        const line = fitted[last]!;
-        if (isPlain && fitted.length === 1) this.caret.stand(line, line.text.length - tail);
+        const line = lines.at(-1)!;
+        if (isPlain) this.caret.stand(line, line.text.length - tail);
         else this.caret.jump(line, line.text.length - tail);
 
         const sameRoom = roomBelow(placed, page) === unsettled.formerRoom;
@@ -141,7 +149,7 @@ export class Typist {
         const { place } = this.caret;
         this.history.record(edit);
         const arrived = place && moved.get(place.placed.line.id);
-        if (arrived) this.caret.stand(arrived, place.offset);
+        if (arrived) this.caret.carry(arrived, place.offset);
         else this.caret.refresh();
     }
 }

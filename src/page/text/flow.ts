@@ -1,13 +1,20 @@
 import type { PageContent } from '../model/content';
 import { subjectOf, type Change, type Edit } from '../model/edit';
 import type { NoteDocument } from '../model/NoteDocument';
-import { paperFormat, type Page } from '../model/page';
+import { A4, paperFormat, type Page } from '../model/page';
 import { deletePage, insertPages } from '../model/pageEdits';
 import type { Size } from '../model/ruling';
 import type { TextLine } from '../model/textLine';
 import { columnOf, passageOf, placeLines, roomBelow, type PlacedLine } from './column';
 import { textOf, type Fonts, type FontSource } from './fonts';
-import { createLine, lineChanges, spliceLines, startListAt } from './lineLists';
+import {
+    createLine,
+    cutToFit,
+    holdsOnlyLines,
+    lineChanges,
+    spliceLines,
+    startListAt,
+} from './lineLists';
 import { heightOf } from './paragraph';
 
 /** A page whose lines have changed, and the room that it had below them before. */
@@ -18,8 +25,8 @@ export interface Unsettled {
 
 export interface FlowStep {
     readonly edit: Edit;
-    /** A line that changes page becomes a new line. These are the new ones, by the old ids. */
-    readonly moved: ReadonlyMap<string, TextLine>;
+    /** A line that changes page or is cut becomes new lines. These are they, by the old id. */
+    readonly moved: ReadonlyMap<string, readonly TextLine[]>;
     readonly next: Unsettled | null;
 }
 
@@ -52,18 +59,14 @@ function numberAfter(placed: readonly PlacedLine[]): number | undefined {
     return number ? number + 1 : undefined;
 }
 
-function isBare({ strokes, elements }: PageContent): boolean {
-    return strokes.length + elements.length === 0;
-}
-
 function moveLines(
     lines: readonly TextLine[],
     to: Page,
-    moved: Map<string, TextLine>,
+    moved: Map<string, TextLine[]>,
 ): readonly TextLine[] {
     return lines.map((line) => {
         const copy = createLine(to.id, line, line.text);
-        moved.set(line.id, copy);
+        moved.set(line.id, [copy]);
         return copy;
     });
 }
@@ -72,19 +75,35 @@ function unsettled(fonts: Fonts, { page, content }: Sheet): Unsettled {
     return { pageId: page.id, formerRoom: roomBelow(placeLines(fonts, page, content.lines), page) };
 }
 
+/** Cuts the lines that no page could hold, if there are any. */
+function cut(fonts: Fonts, { page, content }: Sheet): FlowStep | null {
+    const moved = new Map<string, TextLine[]>();
+    let { lines } = content;
+    for (const line of content.lines) {
+        // It must fit its own page, and also the paper that it may be pushed onto.
+        const pieces = cutToFit(fonts, page, line).flatMap((part) => cutToFit(fonts, A4, part));
+        if (pieces.length === 1) continue;
+        const index = lines.findIndex(({ id }) => id === line.id);
+        lines = spliceLines(lines, index, 1, pieces);
+        moved.set(line.id, pieces);
+    }
+    const next = { pageId: page.id, formerRoom: 0 };
+    return moved.size > 0 ? { edit: lineChanges(content.lines, lines), moved, next } : null;
+}
+
 /** Moves what overflows to the next page, or to new pages where it would cover print or ink. */
 function push(fonts: Fonts, pages: readonly Page[], from: Sheet, next: Sheet | null): FlowStep {
     const { page, content } = from;
     const kept = paginate(fonts, page, content.lines)[0]!;
     const format = paperFormat(page.paperStyle);
     const batches = paginate(fonts, format, content.lines.slice(kept.length));
-    const isOpen = next && (next.content.lines.length > 0 || isBare(next.content));
+    const isOpen = next && (next.content.lines.length > 0 || holdsOnlyLines(next.content));
     const taker = isOpen ? next : null;
     const formats = batches.slice(taker ? 1 : 0).map(() => format);
     const paging = insertPages(pages, pages.indexOf(page) + 1, formats);
     const fresh = paging.filter(({ before }) => !before) as Change<'page'>[];
 
-    const moved = new Map<string, TextLine>();
+    const moved = new Map<string, TextLine[]>();
     let listStart = numberAfter(placeLines(fonts, page, kept));
     const arrivals = batches.flatMap((batch, i) => {
         const target = fresh[i] ? subjectOf(fresh[i]) : taker!.page;
@@ -107,12 +126,12 @@ function pull(fonts: Fonts, pages: readonly Page[], to: Sheet, next: Sheet): Flo
     const waiting = next.content.lines;
     const room = roomBelow(placeLines(fonts, to.page, lines), to.page);
     const count = countFitting(fonts, to.page, waiting, room);
-    const moved = new Map<string, TextLine>();
+    const moved = new Map<string, TextLine[]>();
     const taken = moveLines(waiting.slice(0, count), to.page, moved);
     const filled = spliceLines(lines, lines.length, 0, taken);
     const arrivals = lineChanges(lines, filled);
 
-    if (count === waiting.length && isBare(next.content)) {
+    if (count === waiting.length && holdsOnlyLines(next.content)) {
         const edit = [...arrivals, ...deletePage(pages, next.page, next.content)];
         return { edit, moved, next: { ...unsettled(fonts, next), pageId: to.page.id } };
     }
@@ -128,8 +147,8 @@ function stepFrom(
     formerRoom: number,
 ): FlowStep | null {
     const { page, content } = sheet!;
-    if (roomBelow(placeLines(fonts, page, content.lines), page) < 0 && content.lines.length > 1) {
-        return push(fonts, pages, sheet!, next ?? null);
+    if (roomBelow(placeLines(fonts, page, content.lines), page) < 0) {
+        return cut(fonts, sheet!) ?? push(fonts, pages, sheet!, next ?? null);
     }
     // Text runs on only from a full page. What was begun on a fresh page stays there.
     const first = next?.content.lines[0];

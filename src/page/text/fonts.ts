@@ -24,9 +24,6 @@ export const FALLBACK_FAMILIES = [
     'NotoSansKR',
 ] as const;
 
-/** How far Noto Sans puts its baseline below the middle of a row, in ems. */
-const BASELINE_DROP = (1.069 - 0.293) / 2;
-
 export interface TypeStyle {
     readonly family: typeof REGULAR | typeof BOLD;
     readonly size: number;
@@ -44,10 +41,6 @@ export const TYPE_STYLES: Record<LineStyle, TypeStyle> = {
     h2: { family: BOLD, size: 20, rowHeight: PITCH },
     h3: { family: BOLD, size: 16, rowHeight: PITCH },
 };
-
-export function baselineOf({ size, rowHeight }: TypeStyle): number {
-    return rowHeight / 2 + size * BASELINE_DROP;
-}
 
 /** All that must be set to paint a page. Empty only when it needs no fonts. */
 export function textOf({ lines, elements }: PageContent): string {

@@ -1,3 +1,4 @@
+import type { PageContent } from '../model/content';
 import { added, removed, type Change } from '../model/edit';
 import { newId } from '../model/ids';
 import type { Size } from '../model/ruling';
@@ -12,6 +13,10 @@ const LEAST_ORDER_GAP = 1e-6;
 export function createLine(pageId: string, format: LineFormat, text = ''): TextLine {
     const { style, align, colourToken } = format;
     return { id: newId(), pageId, order: 0, text, style, align, colourToken };
+}
+
+export function holdsOnlyLines({ strokes, elements }: PageContent): boolean {
+    return strokes.length + elements.length === 0;
 }
 
 export function startListAt(lines: readonly TextLine[], listStart?: number): readonly TextLine[] {
@@ -75,8 +80,9 @@ export function cutToFit(fonts: Fonts, page: Size, line: TextLine): TextLine[] {
         // A row starts at its right end in Arabic.
         return Math.min(...[0, passage.width].map((x) => offsetAt(fonts, passage, { x, y })));
     });
-    return starts.map((start, i) => {
-        const text = line.text.slice(start, starts[i + 1]);
-        return i === 0 ? { ...line, text } : createLine(line.pageId, line, text);
-    });
+    const cuts = [...new Set(starts)];
+    if (cuts.length === 1) return [line];
+    return cuts.map((start, i) =>
+        createLine(line.pageId, line, line.text.slice(start, cuts[i + 1])),
+    );
 }

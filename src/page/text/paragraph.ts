@@ -9,7 +9,7 @@ import {
 import type { Point } from '../model/geometry';
 import { Recent } from '../model/Recent';
 import type { LineAlignment, LineStyle } from '../model/textLine';
-import { baselineOf, FALLBACK_FAMILIES, TYPE_STYLES, type Fonts } from './fonts';
+import { FALLBACK_FAMILIES, TYPE_STYLES, type Fonts } from './fonts';
 
 /** Text to be wrapped to a width. Places in it count from its top left corner. */
 export interface Passage {
@@ -104,10 +104,16 @@ export function caretAt(fonts: Fonts, passage: Passage, offset: number): Point {
     };
 }
 
+/** How far glyphs are from mid-row, where an input has them: phones ignore the strut's font. */
+function driftOf(fonts: Fonts, style: LineStyle): number {
+    const { rowHeight } = TYPE_STYLES[style];
+    const letter = paragraphOf(fonts, { text: 'x', style, align: 'left', width: rowHeight });
+    const { y, height } = letter.getRectsForRange(0, 1)[0]!;
+    return y + height / 2 - rowHeight / 2;
+}
+
 export function paintText(canvas: SkCanvas, fonts: Fonts, block: TextBlock, colour: string): void {
     if (!block.text) return;
-    const paragraph = paragraphOf(fonts, block, colour);
-    // Phones ignore the strut's font, so the baseline is put where a text input has it.
-    const baseline = paragraph.getLineMetrics()[0]?.baseline ?? 0;
-    paragraph.paint(canvas, block.x, block.y + baselineOf(TYPE_STYLES[block.style]) - baseline);
+    const y = block.y - driftOf(fonts, block.style);
+    paragraphOf(fonts, block, colour).paint(canvas, block.x, y);
 }
