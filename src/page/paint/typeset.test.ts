@@ -13,11 +13,11 @@ import { createLine } from '../text/lineLists';
 import { paintRuling } from './paper';
 import { paintTypeset, typesetDamage } from './typeset';
 
-const page = createPage('note', 0, { ...paperFormat('blank'), width: 400, height: 300 });
+const page = createPage('note', 0, { ...paperFormat('blank'), width: 400, height: 400 });
 const WHOLE = [boundsOfSize(page)];
 const HALVES = [
     { left: 0, top: 0, right: 400, bottom: 100 },
-    { left: 0, top: 100, right: 400, bottom: 300 },
+    { left: 0, top: 100, right: 400, bottom: 400 },
 ];
 
 /** The places that `paint` marks, given each region in turn as a tile is. */
