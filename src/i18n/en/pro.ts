@@ -1,1 +1,36 @@
-export default {} as const;
+export default {
+    title: 'Study Notebook Pro',
+    badge: 'Pro',
+    terms: 'Pro is one purchase, with no subscription.',
+    upgrade: 'Upgrade to Pro',
+    buy: 'Buy',
+    restore: 'Restore purchase',
+    free: 'Free plan',
+    active: 'Active',
+    reason: {
+        notebooks: 'The free plan holds {{notebooks}} notebooks.',
+        sectionDepth: 'The free plan has one level of sections.',
+        pdfPages: 'The free plan imports up to {{pages}} pages of a PDF.',
+        shape: 'This shape comes with Pro.',
+        paper: 'This paper comes with Pro.',
+        move: 'Moving sections and notebooks comes with Pro.',
+        recording: 'Recording comes with Pro.',
+        notebookExport: 'Exporting more than one note comes with Pro.',
+        selectiveBackup: 'Choosing notebooks comes with Pro.',
+        merge: 'Merging comes with Pro.',
+    },
+    benefit: {
+        notebooks: 'Unlimited notebooks',
+        nesting: 'Nested sections, moved anywhere',
+        pdf: 'PDFs of any length',
+        recording: 'Lecture audio linked to your ink',
+        export: 'Whole notebooks as one PDF or a ZIP',
+        styles: '12 shapes and 10 paper styles',
+        backup: 'Selective backups, and merging',
+    },
+    outcome: {
+        unlocked: 'Pro is active',
+        noPurchase: 'The store has no earlier purchase to restore',
+        unreachable: "Can't reach the store, try later",
+    },
+} as const;

@@ -1,0 +1,11 @@
+// jest-expo mocks this with empty functions, which would hide the stand-in.
+jest.unmock('expo-file-system');
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+    __esModule: true,
+    ...require('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock(
+    'react-native-safe-area-context',
+    () => require('react-native-safe-area-context/jest/mock').default,
+);
