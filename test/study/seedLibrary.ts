@@ -28,7 +28,7 @@ export function seedLibrary(notes: number, days = 4 * 365): string {
     return `
         ${upTo(Math.ceil(notes / perNotebook))}
         INSERT INTO notebooks (id, name, folded, colour, favourite, sort_index, created_at, updated_at)
-        SELECT 'notebook' || i, 'Subject ' || (i + 1), 'subject ' || (i + 1), 'blue', i < 2, i, 0, ${now}
+        SELECT 'notebook' || i, 'Subject ' || (i + 1), 'subject ' || (i + 1), iif(i % 2, 'navy', 'clay'), i < 2, i, 0, ${now}
         FROM numbers;
 
         ${upTo(sections)}

@@ -1,4 +1,3 @@
-// PENDING
-export const SearchTab = (): null => null;
-export const TagsScreen = (): null => null;
-export const openTagSheet = (_noteId: string): void => undefined;
+export { openTagSheet } from './components/TagSheet';
+export { SearchTab } from './screens/SearchTab';
+export { TagsScreen } from './screens/TagsScreen';

@@ -1,8 +1,9 @@
-import type { ItemRef } from '@/services/database/place';
-
-// PENDING
-export const FocusScreen = (): null => null;
-export const FocusHost = (): null => null;
-export const TimeTotal = (_: { item: ItemRef }): null => null;
-export const useNoteTimer = (_noteId: string): void => undefined;
-export const reportActivity = (_kind: 'edit' | 'read'): void => undefined;
+export { FocusButton } from './components/FocusButton';
+export { FocusHost } from './components/FocusHost';
+export { TimeTotal } from './components/TimeTotal';
+export { useNoteTimer } from './hooks/useNoteTimer';
+export { useToday } from './hooks/useToday';
+export { FocusScreen } from './screens/FocusScreen';
+export { formatDuration } from './utils/formatDuration';
+export { reportActivity } from './utils/noteTimer';
+export { loadWeek, type StudyWeek, type Weekday } from './utils/week';

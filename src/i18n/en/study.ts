@@ -1,1 +1,26 @@
-export default {} as const;
+export default {
+    seconds: '{{seconds}} s',
+    minutes: '{{minutes}} min',
+    hours: '{{hours}} h',
+    hoursAndMinutes: '{{hours}} h {{minutes}} min',
+    studied: '{{time}} studied',
+    focus: {
+        title: 'Focus',
+        ready: 'Ready',
+        running: 'Focusing',
+        paused: 'Paused',
+        minutesLeft: '{{minutes}} min left',
+        length: 'Block length',
+        shorter: 'Shorter',
+        longer: 'Longer',
+        start: 'Start',
+        pause: 'Pause',
+        resume: 'Resume',
+        stop: 'Stop',
+        keepsRunning: 'The timer keeps running while you write or lock the screen.',
+        announcement: 'Focus block complete: {{time}}. Take a break.',
+        today: 'Today',
+        completed: 'Completed',
+        stopped: 'Stopped early',
+    },
+} as const;

@@ -1,12 +1,16 @@
+import * as v from 'valibot';
 import { newId } from '@/page/model/ids';
 import { read, write } from './connection';
 import { foldCase, foldText } from './fold';
+import { nameSchema } from './names';
 
 export interface Tag {
     readonly id: string;
     readonly name: string;
     readonly noteCount: number;
 }
+
+export const TAG_LIMIT = 40;
 
 const TAG = 'id, name, (SELECT count(*) FROM note_tags WHERE tag_id = tags.id) AS noteCount';
 
@@ -22,7 +26,8 @@ export async function tagIdsOf(noteId: string): Promise<string[]> {
 }
 
 /** Uses the tag that has this name in any case, or else makes it. */
-export function tagNote(noteId: string, name: string): Promise<void> {
+export async function tagNote(noteId: string, typedName: string): Promise<void> {
+    const name = v.parse(nameSchema(TAG_LIMIT), typedName);
     const caseless = foldCase(name);
     return write(async (sql) => {
         await sql.run(
@@ -44,7 +49,8 @@ export function untagNote(noteId: string, tagId: string): Promise<void> {
 }
 
 /** Another tag that has the name already is merged into this one. */
-export function renameTag(id: string, name: string): Promise<'renamed' | 'merged'> {
+export async function renameTag(id: string, typedName: string): Promise<'renamed' | 'merged'> {
+    const name = v.parse(nameSchema(TAG_LIMIT), typedName);
     const caseless = foldCase(name);
     return write(async (sql) => {
         const clash = await sql.first<{ id: string }>(

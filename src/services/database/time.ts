@@ -1,5 +1,6 @@
 import { read, write } from './connection';
 import type { ItemRef } from './place';
+import { SECTION_AND_BELOW } from './sections';
 
 /** A local date as `yyyy-MM-dd`. It is fixed when the time is spent, so travel doesn't move it. */
 export type Day = string;
@@ -54,11 +55,7 @@ export function saveTimeEntries(entries: readonly TimeEntry[]): Promise<void> {
 const NOTES_WITHIN: Readonly<Record<ItemRef['kind'], string>> = {
     note: 'SELECT ?',
     notebook: 'SELECT id FROM notes WHERE notebook_id = ?',
-    section: `
-        WITH RECURSIVE within(id) AS (
-            SELECT ? UNION SELECT sections.id FROM sections, within WHERE parent_section_id = within.id
-        )
-        SELECT id FROM notes WHERE section_id IN within`,
+    section: `SELECT id FROM notes WHERE section_id IN ${SECTION_AND_BELOW}`,
 };
 
 /** All the time spent in a note, or in the notes that a section or notebook now holds. */
