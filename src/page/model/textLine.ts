@@ -24,6 +24,10 @@ export interface TextLine extends LineFormat {
     readonly listStart?: number;
 }
 
+export function formatOf({ style, align, colourToken }: LineFormat): LineFormat {
+    return { style, align, colourToken };
+}
+
 export function isListItem({ style }: LineFormat): boolean {
     return style === 'bullet' || style === 'numbered';
 }

@@ -1,7 +1,7 @@
 import type { Edit } from '../model/edit';
 import type { NoteDocument } from '../model/NoteDocument';
 import { deletePage } from '../model/pageEdits';
-import { isListItem, type LineFormat, type TextLine } from '../model/textLine';
+import { formatOf, isListItem, type LineFormat, type TextLine } from '../model/textLine';
 import { Caret, type CaretPlace } from './Caret';
 import { placeLines, roomBelow } from './column';
 import { reflow, type FlowStep, type Unsettled } from './flow';
@@ -83,8 +83,8 @@ export class Typist {
         const below = place && this.caret.neighbour(1);
         if (!below || !this.stored(below.pageId).includes(below)) return;
         const { line } = place.placed;
-        const { style, align, colourToken } = line.text ? line : below;
-        const joined = { ...line, style, align, colourToken, text: line.text + below.text };
+        const format = formatOf(line.text ? line : below);
+        const joined = { ...line, ...format, text: line.text + below.text };
 
         this.startStep();
         const unsettled = this.unsettled(below.pageId, place);

@@ -2,7 +2,7 @@ import type { PageContent } from '../model/content';
 import { added, removed, type Change } from '../model/edit';
 import { newId } from '../model/ids';
 import type { Size } from '../model/ruling';
-import { isListItem, type LineFormat, type TextLine } from '../model/textLine';
+import { formatOf, isListItem, type LineFormat, type TextLine } from '../model/textLine';
 import { columnOf, passageOf } from './column';
 import { TYPE_STYLES, type Fonts } from './fonts';
 import { heightOf, offsetAt } from './paragraph';
@@ -11,8 +11,7 @@ const LEAST_ORDER_GAP = 1e-6;
 
 /** A line that `spliceLines` has yet to give its order. */
 export function createLine(pageId: string, format: LineFormat, text = ''): TextLine {
-    const { style, align, colourToken } = format;
-    return { id: newId(), pageId, order: 0, text, style, align, colourToken };
+    return { id: newId(), pageId, order: 0, text, ...formatOf(format) };
 }
 
 export function holdsOnlyLines({ strokes, elements }: PageContent): boolean {

@@ -84,6 +84,18 @@ export class Selection {
         this.history.record([{ kind: 'element', before: element, after }]);
     }
 
+    /** Puts the caret at the end of the following cell, or the first. False after the last. */
+    typeInNextCell(): boolean {
+        const { element, cell } = this.current ?? {};
+        if (!element || !isWorded(element)) return false;
+        const columns = columnCount(element);
+        const index = cell ? cell.row * columns + cell.column + 1 : 0;
+        const [row, column] = [Math.floor(index / columns), index % columns];
+        const text = cellsOf(element)[row]?.[column];
+        if (text !== undefined) this.select(element, { row, column, offset: text.length });
+        return text !== undefined;
+    }
+
     /** Gives the cell this text. False if the element would no longer fit its page. */
     type(input: string): boolean {
         const { element, cell } = this.current ?? {};

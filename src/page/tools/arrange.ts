@@ -6,7 +6,7 @@ import { PITCH } from '../model/ruling';
 import { CELL_PADDING, isWorded, neededHeight, placeCells } from '../text/cells';
 import { boundsOfBlock } from '../text/column';
 import { offsetAt } from '../text/paragraph';
-import { tapOrDrag } from './drag';
+import { tapOrDrag, tapTool } from './drag';
 import { distance, elementAt, frameWithin, handlesOf, pointWithin, resizedFrame } from './frames';
 import type { Selected, Selection } from './Selection';
 import type { PageTool, ToolStart } from './tool';
@@ -106,7 +106,7 @@ export function arrangeTool(selection: Selection, placing?: Placing): PageTool {
         tap,
         begin(start) {
             const target = targetOf(start);
-            if (!target) return { extend() {}, end: () => tap(start), cancel() {} };
+            if (!target) return tapTool(tap).begin(start);
             const wasSelected = target.id === selection.current?.element.id;
             const frameFor = gripOn(selection, target, start, wasSelected);
             return tapOrDrag(

@@ -16,7 +16,7 @@ export function distance(a: Point, b: Point): number {
     return Math.hypot(b.x - a.x, b.y - a.y);
 }
 
-function isLine(element: PageElement): boolean {
+export function isLine(element: PageElement): boolean {
     return element.type === 'shape' && hasEnds(element.payload.kind);
 }
 

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { Block } from '@/components';
+
+export function BarDivider(): ReactNode {
+    return (
+        <Block
+            width={1}
+            height={24}
+            marginHorizontal="xs"
+            alignSelf="center"
+            backgroundColor="hairline"
+        />
+    );
+}
