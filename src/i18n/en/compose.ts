@@ -63,8 +63,7 @@ export default {
     textFailed: 'The page’s text couldn’t be loaded. Try again.',
     photo: {
         deniedTitle: 'No access to your photos',
-        deniedMessage:
-            'You can choose a picture from your files instead, or allow access in the device’s settings.',
+        deniedMessage: 'You can choose a picture from your files instead.',
         chooseFile: 'Choose a file',
         notAPicture: 'That file isn’t a picture that can be opened. Try a JPEG or PNG.',
         notStored: 'The photo couldn’t be added. Check that the device has free space.',
