@@ -87,7 +87,11 @@ export const COVER_COLOURS: Record<CoverToken, string> = {
 
 export const ON_COVER = '#FFFFFF';
 
-/** The colour of a stored cover token. One from a damaged row shows as slate. */
-export function coverColour(token: string): string {
-    return COVER_COLOURS[COVER_TOKENS.find((known) => known === token) ?? 'slate'];
+/** The cover that a row names. A damaged one shows as slate. */
+export function coverToken(stored: string): CoverToken {
+    return COVER_TOKENS.find((token) => token === stored) ?? 'slate';
+}
+
+export function coverColour(stored: string): string {
+    return COVER_COLOURS[coverToken(stored)];
 }

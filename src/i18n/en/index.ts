@@ -4,6 +4,7 @@ import compose from './compose';
 import editor from './editor';
 import exporting from './export';
 import home from './home';
+import launch from './launch';
 import lecture from './lecture';
 import library from './library';
 import paper from './paper';
@@ -21,6 +22,7 @@ export const en = {
     editor,
     export: exporting,
     home,
+    launch,
     lecture,
     library,
     paper,

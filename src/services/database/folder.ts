@@ -16,6 +16,15 @@ export interface Folder extends ItemRef {
     readonly noteCount: number;
 }
 
+export interface Notebook extends Folder {
+    readonly kind: 'notebook';
+    readonly favourite: boolean;
+}
+
+export function isNotebook(folder: Folder): folder is Notebook {
+    return folder.kind === 'notebook';
+}
+
 export function folderAt({ notebookId, sectionId }: Place): ItemRef {
     return sectionId ? { kind: 'section', id: sectionId } : { kind: 'notebook', id: notebookId };
 }

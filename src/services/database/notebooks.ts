@@ -4,13 +4,10 @@ import type { CoverToken } from '@/theme/colours';
 import { read, write } from './connection';
 import { foldText } from './fold';
 import { NAME_LIMIT, nameSchema } from './names';
-import type { Folder } from './folder';
+import type { Notebook } from './folder';
 import { insertRows, type Sql } from './sql';
 
-export interface Notebook extends Folder {
-    readonly kind: 'notebook';
-    readonly favourite: boolean;
-}
+export type { Notebook };
 
 type NotebookRow = Pick<Notebook, 'id' | 'name' | 'colour' | 'noteCount'> & { favourite: number };
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { newId } from '@/page/model/ids';
-import { write } from './connection';
+import { read, write } from './connection';
 import { foldText } from './fold';
 import { NAME_LIMIT, nameSchema } from './names';
 import type { Place } from './place';
@@ -14,6 +14,19 @@ export const SECTION_AND_BELOW = `(
     )
     SELECT id FROM below
 )`;
+
+interface Section {
+    readonly notebookId: string;
+    readonly depth: number;
+}
+
+export function selectSection(sql: Sql, id: string): Promise<Section | undefined> {
+    return sql.first('SELECT notebook_id AS notebookId, depth FROM sections WHERE id = ?', [id]);
+}
+
+export async function readSection(id: string): Promise<Section | null> {
+    return (await read((sql) => selectSection(sql, id))) ?? null;
+}
 
 /** The depth and sort index of a section that is added at the end of `place`. */
 export async function nextSlot(

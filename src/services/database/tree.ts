@@ -4,6 +4,7 @@ import { selectNotebooks } from './notebooks';
 import { sortNotes } from './noteOrder';
 import { selectNotes, type Note } from './notes';
 import type { ItemRef, Place } from './place';
+import { selectSection } from './sections';
 import type { Sql } from './sql';
 
 // Sections nest to any depth, so nothing here recurses.
@@ -17,6 +18,7 @@ interface SectionRow {
 }
 
 export interface Contents {
+    readonly folder: Folder;
     /** From the notebook down to the folder itself. */
     readonly trail: readonly Folder[];
     readonly sections: readonly Folder[];
@@ -25,8 +27,8 @@ export interface Contents {
 
 export interface Walk {
     readonly name: string;
-    /** Each note, with the names of the sections between the item and it. */
-    readonly notes: readonly { readonly note: Note; readonly folders: readonly string[] }[];
+    /** Each note, with the sections between the item and it. */
+    readonly notes: readonly { readonly note: Note; readonly folders: readonly Folder[] }[];
 }
 
 function groupBy<T>(items: readonly T[], keyOf: (item: T) => string): Map<string, T[]> {
@@ -67,11 +69,7 @@ async function selectOutline(sql: Sql, notebookId: string | null): Promise<Folde
 
 /** The outline of the notebook that now holds a folder. It is empty if the folder is gone. */
 async function outlineAround(sql: Sql, { id }: ItemRef): Promise<Folder[]> {
-    const section = await sql.first<{ notebook_id: string }>(
-        'SELECT notebook_id FROM sections WHERE id = ?',
-        [id],
-    );
-    return selectOutline(sql, section?.notebook_id ?? id);
+    return selectOutline(sql, (await selectSection(sql, id))?.notebookId ?? id);
 }
 
 /** A folder of an outline, and all that follow it at a greater depth. */
@@ -84,6 +82,16 @@ export function branchOf(outline: readonly Folder[], id: string): Folder[] {
     return outline.slice(start, end < 0 ? undefined : end);
 }
 
+/** The folders from a notebook down to the one with `id`. */
+export function trailTo(outline: readonly Folder[], id: string | null): Folder[] {
+    const trail: Folder[] = [];
+    for (const folder of outline) {
+        trail.splice(folder.depth, Infinity, folder);
+        if (folder.id === id) return trail;
+    }
+    return [];
+}
+
 /** Every notebook and section, each followed by what it holds. */
 export function readOutline(): Promise<Folder[]> {
     return read((sql) => selectOutline(sql, null));
@@ -94,18 +102,16 @@ export function readContents(place: Place): Promise<Contents | null> {
     const item = folderAt(place);
     return read(async (sql) => {
         const outline = await outlineAround(sql, item);
-        const trail: Folder[] = [];
-        for (const folder of outline) {
-            trail.splice(folder.depth, Infinity, folder);
-            if (folder.id !== item.id) continue;
-            const params = [folder.place.notebookId, folder.place.sectionId];
-            return {
-                trail,
-                sections: outline.filter((other) => other.parentId === item.id),
-                notes: await selectNotes(sql, 'WHERE notebook_id = ? AND section_id IS ?', params),
-            };
-        }
-        return null;
+        const trail = trailTo(outline, item.id);
+        const folder = trail.at(-1);
+        if (!folder) return null;
+        const params = [folder.place.notebookId, folder.place.sectionId];
+        return {
+            folder,
+            trail,
+            sections: outline.filter((other) => other.parentId === item.id),
+            notes: await selectNotes(sql, 'WHERE notebook_id = ? AND section_id IS ?', params),
+        };
     });
 }
 
@@ -124,12 +130,12 @@ export function walkNotes(item: ItemRef): Promise<Walk> {
         if (!top) return { name: '', notes: [] };
         const all = await selectNotes(sql, 'WHERE notebook_id = ?', [top.place.notebookId]);
         const byFolder = groupBy(sortNotes(all, 'title'), (note) => folderAt(note).id);
-        const names: string[] = [];
+        const trail: Folder[] = [];
         const notes = branch.flatMap((folder) => {
-            names.splice(folder.depth - top.depth, Infinity, folder.name);
+            trail.splice(folder.depth - top.depth, Infinity, folder);
             return (byFolder.get(folder.id) ?? []).map((note) => ({
                 note,
-                folders: names.slice(1),
+                folders: trail.slice(1),
             }));
         });
         return { name: top.name, notes };

@@ -1,6 +1,6 @@
 import { write } from './connection';
 import type { ItemRef, Place } from './place';
-import { insertSection, nextSlot, SECTION_AND_BELOW } from './sections';
+import { insertSection, nextSlot, SECTION_AND_BELOW, selectSection } from './sections';
 import type { Sql } from './sql';
 
 export class MoveIntoItselfError extends Error {}
@@ -12,10 +12,7 @@ export function moveSection(id: string, target: Place): Promise<void> {
             id,
         ]);
         if (inside) throw new MoveIntoItselfError();
-        const section = await sql.first<{ depth: number }>(
-            'SELECT depth FROM sections WHERE id = ?',
-            [id],
-        );
+        const section = await selectSection(sql, id);
         if (!section) return;
 
         const slot = await nextSlot(sql, target);

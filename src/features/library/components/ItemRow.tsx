@@ -1,0 +1,82 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+import { Block, Glyph, IconButton, Label, Tappable } from '@/components';
+import { t } from '@/i18n';
+
+interface ItemRowProps {
+    name: string;
+    detail: string;
+    picture: ReactNode;
+    favourite?: boolean;
+    /** Controls between the name and the menu. */
+    children?: ReactNode;
+    onOpen(): void;
+    onMenu(): void;
+}
+
+export function Tile({ children }: { children: ReactNode }): ReactNode {
+    return (
+        <Block
+            backgroundColor="card"
+            borderRadius="l"
+            borderWidth={1}
+            borderColor="hairline"
+            overflow="hidden"
+        >
+            {children}
+        </Block>
+    );
+}
+
+export function OptionsButton({ name, onPress }: { name: string; onPress(): void }): ReactNode {
+    return (
+        <IconButton
+            icon={Ellipsis}
+            colour="quiet"
+            label={t('library.options', { name })}
+            onPress={onPress}
+        />
+    );
+}
+
+export function ItemRow({
+    name,
+    detail,
+    picture,
+    favourite,
+    children,
+    onOpen,
+    onMenu,
+}: ItemRowProps): ReactNode {
+    return (
+        <Block flexDirection="row" alignItems="center" paddingRight="xs">
+            <Tappable
+                label={[name, detail, ...(favourite ? [t('library.favourite')] : [])].join(', ')}
+                flex={1}
+                flexDirection="row"
+                alignItems="center"
+                gap="sm"
+                padding="sm"
+                paddingRight="xs"
+                onPress={onOpen}
+                onLongPress={onMenu}
+            >
+                {picture}
+                <Block flex={1}>
+                    <Label variant="strong" numberOfLines={2}>
+                        {name}
+                    </Label>
+                    <Block flexDirection="row" alignItems="center" gap="xs">
+                        {favourite && <Glyph icon={Star} colour="quiet" size={13} filled />}
+                        <Label variant="detail" flexShrink={1}>
+                            {detail}
+                        </Label>
+                    </Block>
+                </Block>
+            </Tappable>
+            {children}
+            <OptionsButton name={name} onPress={onMenu} />
+        </Block>
+    );
+}

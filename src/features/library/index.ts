@@ -1,0 +1,5 @@
+export { NotebookCard } from './components/FolderCard';
+export { startNewNotebook } from './components/NotebookSheet';
+export { NoteCard } from './components/NoteCard';
+export { ContentsScreen } from './screens/ContentsScreen';
+export { LibraryTab } from './screens/LibraryTab';

@@ -1,0 +1,2 @@
+export { Themed } from './components/Themed';
+export { SettingsTab } from './screens/SettingsTab';
