@@ -1,2 +1,1 @@
-// PENDING
-export const HomeTab = (): null => null;
+export { HomeTab } from './screens/HomeTab';

@@ -1,1 +1,21 @@
-export default {} as const;
+export default {
+    title: 'Home',
+    welcome: 'Your notes start here',
+    welcomeHint: 'Make a notebook for each subject. Everything stays on this device.',
+    firstNotebook: 'Create your first notebook',
+    noNotes: 'No notes yet',
+    noNotesHint: 'Open a notebook in the library and add a note.',
+    toLibrary: 'See notebooks',
+    streak: '{{count}}-day streak',
+    noStreak: 'No streak yet',
+    lastNote: 'Continue',
+    recent: 'Recent',
+    favourites: 'Favourites',
+    noFavourites: 'Add a note or notebook to favourites from its menu, and it will show here.',
+    week: 'This week',
+    total: 'Total',
+    average: 'Daily average',
+    bar: '{{day}}, {{time}}',
+    topNotebook: 'Top notebook',
+    topNote: 'Top note',
+} as const;

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { Block, Label, Tappable } from '@/components';
+import { PagePreview } from '@/components/PagePreview';
+import { NoteCard } from '@/features/library';
+import { t } from '@/i18n';
+import type { Note } from '@/services/database/notes';
+import { Shelf } from './Shelf';
+
+const PREVIEW = { width: 96, height: 120 };
+
+function RecentTile({ note }: { note: Note }): ReactNode {
+    const navigation = useNavigation();
+    return (
+        <Tappable
+            label={note.title}
+            gap="xs"
+            width={PREVIEW.width}
+            onPress={() => navigation.navigate('Editor', { noteId: note.id })}
+        >
+            <Block
+                {...PREVIEW}
+                borderRadius="m"
+                borderWidth={1}
+                borderColor="hairline"
+                backgroundColor="card"
+                overflow="hidden"
+            >
+                {note.firstPageId && <PagePreview pageId={note.firstPageId} {...PREVIEW} />}
+            </Block>
+            <Label variant="detailStrong" numberOfLines={2}>
+                {note.title}
+            </Label>
+        </Tappable>
+    );
+}
+
+export function RecentNotes({
+    last,
+    earlier,
+}: {
+    last: Note;
+    earlier: readonly Note[];
+}): ReactNode {
+    return (
+        <>
+            <Shelf caption={t('home.lastNote')}>
+                <NoteCard note={last} />
+            </Shelf>
+            {earlier.length > 0 && (
+                <Shelf caption={t('home.recent')}>
+                    <ScrollView
+                        horizontal
+                        showsHorizontalScrollIndicator={false}
+                        contentContainerStyle={{ gap: 12 }}
+                    >
+                        {earlier.map((note) => (
+                            <RecentTile key={note.id} note={note} />
+                        ))}
+                    </ScrollView>
+                </Shelf>
+            )}
+        </>
+    );
+}
