@@ -4,6 +4,7 @@ import type { Trace } from './TraceRecorder';
 
 export async function shareTrace(trace: Trace): Promise<void> {
     const path = childPath(newTempFolder(), 'stylus-trace.json');
-    await writeFile(path, new TextEncoder().encode(JSON.stringify(trace)));
+    const oneSampleALine = JSON.stringify(trace).replaceAll('{"id"', '\n{"id"');
+    await writeFile(path, new TextEncoder().encode(oneSampleALine));
     await shareFile(path, 'application/json');
 }
