@@ -57,7 +57,8 @@ export default {
         removeColumn: 'Remove column',
     },
     editText: 'Edit text',
-    pasteTooLong: 'That text is too long. Paste at most {{limit, number}} characters at a time.',
+    pasteTooLong:
+        'That text is too long. Paste at most {{characters, number}} characters or {{lines, number}} lines at a time.',
     noRoom: 'There’s no room for that on the page. Long text can flow across pages with Keyboard.',
     tableFull: 'The page has no room for a larger table.',
     textFailed: 'The page’s text couldn’t be loaded. Try again.',

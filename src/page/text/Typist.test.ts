@@ -89,6 +89,7 @@ describe('within a page', () => {
         ['an old Mac', 'a\rb', ['a', 'b']],
         ['a word processor', 'a\vb\fc\u2028d\u2029e\u0085f\uFFFC', [...'abcdef']],
         ['a spreadsheet', 'a\tb\0', ['a    b']],
+        ['a terminal', '\x1B[1;32mok\x1B[0m', ['ok']],
         ['a cut emoji', '😀\uD83D', ['😀\uFFFD']],
     ])('text pasted from %s keeps its lines', async (_, pasted, lines) => {
         const { document, insert } = await begin();
@@ -98,7 +99,8 @@ describe('within a page', () => {
 
     test('a paste past the limit is refused whole', async () => {
         const { document, insert } = await begin();
-        expect(await insert('x'.repeat(PASTE_LIMIT + 1))).toBe(false);
+        expect(await insert('x'.repeat(PASTE_LIMIT.characters + 1))).toBe(false);
+        expect(await insert('x\r'.repeat(PASTE_LIMIT.lines))).toBe(false);
         expect(document.canUndo).toBe(false);
     });
 });

@@ -42,9 +42,10 @@ export class Typist {
         const { place } = this.caret;
         if (!place) return true;
         const { line } = place.placed;
-        if (input.length - line.text.length > PASTE_LIMIT) return false;
-
+        if (input.length - line.text.length > PASTE_LIMIT.characters) return false;
         const text = plainText(input);
+        if (text.split('\n').length > PASTE_LIMIT.lines) return false;
+
         const tail = untouchedTail(line.text, text);
         const lines = retype(line, text, tail);
         const isPlain = lines[0]!.text === input;

@@ -1,7 +1,8 @@
-/** The most characters that one paste may add: about 80 full pages. */
-export const PASTE_LIMIT = 200_000;
+/** The most that one paste may add: about 100 full pages. */
+export const PASTE_LIMIT = { characters: 200_000, lines: 3000 } as const;
 
 const LINE_BREAK = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
+const TERMINAL_COLOUR = /\x1B\[[\d;]*m/g;
 const UNPRINTABLE = /[\0-\x08\x0E-\x1F\x7F-\x9F\uFEFF\uFFFC]/g;
 const HALF_CHARACTER = /[\uD800-\uDFFF]/gu;
 const TAB = '    ';
@@ -10,6 +11,7 @@ const TAB = '    ';
 export function plainText(text: string): string {
     return text
         .replace(LINE_BREAK, '\n')
+        .replace(TERMINAL_COLOUR, '')
         .replace(UNPRINTABLE, '')
         .replace(HALF_CHARACTER, '\uFFFD')
         .replaceAll('\t', TAB);

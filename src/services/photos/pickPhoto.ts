@@ -1,5 +1,6 @@
-import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 import { pickDocument } from '../files';
+import { askForPhotoAccess } from './photoAccess';
 
 export interface PickedPhoto {
     readonly uri: string;
@@ -10,8 +11,7 @@ export class NotAPictureError extends Error {}
 
 /** Opens the photo library. Null when the user backs out. */
 export async function pickPhoto(): Promise<PickedPhoto | 'denied' | null> {
-    const { granted } = await requestMediaLibraryPermissionsAsync();
-    if (!granted) return 'denied';
+    if (!(await askForPhotoAccess())) return 'denied';
     const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images' }).catch((cause) => {
         throw new NotAPictureError('The picker could not read the file', { cause });
     });

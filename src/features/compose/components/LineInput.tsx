@@ -46,8 +46,7 @@ export function LineInput({ view, typist, place }: LineInputProps): ReactNode {
             offset={place.offset}
             jump={place.jumps}
             onChangeText={(text) => {
-                if (!typist.type(text))
-                    showFailure(t('compose.pasteTooLong', { limit: PASTE_LIMIT }));
+                if (!typist.type(text)) showFailure(t('compose.pasteTooLong', PASTE_LIMIT));
             }}
             onKey={onKey}
             onCaretMove={(offset) => typist.caret.follow(offset)}
