@@ -5,8 +5,9 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 // Each file there stands in for the package of its name.
 const standIns = readdirSync(`${__dirname}/test/standIns`).map((file) => parse(file).name);
 
-module.exports = {
-    preset: 'jest-expo',
+const onPhone = (platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testEnvironment: '@shopify/react-native-skia/jestEnv.js',
     resolver: 'react-native-worklets/jest/resolver.js',
@@ -25,4 +26,10 @@ module.exports = {
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
         pattern.replace('(.pnpm|', '(.pnpm|@shopify|@gorhom|'),
     ),
+});
+
+module.exports = {
+    // Every test runs as iOS, and those named *.phones.test.* run as Android too.
+    projects: [onPhone('ios'), { ...onPhone('android'), testMatch: ['**/*.phones.test.ts?(x)'] }],
+    testTimeout: 60_000,
 };

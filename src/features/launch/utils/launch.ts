@@ -8,6 +8,7 @@ import { sweepMedia } from '@/services/database/mediaSweep';
 import { loadSettings } from '@/services/database/settings';
 import { clearTempFolders } from '@/services/files';
 import { claimHost } from './host';
+import { leaveSystemBackups } from './systemBackups';
 
 async function openStorage(): Promise<void> {
     await claimHost();
@@ -22,5 +23,6 @@ export async function launch(): Promise<void> {
     const fonts = loadAsync({ Figtree_400Regular, Figtree_600SemiBold, Figtree_800ExtraBold });
     await Promise.all([fonts.catch(console.warn), openStorage()]);
     void recheckPro();
+    leaveSystemBackups().catch(console.warn);
     sweepMedia().catch(console.warn);
 }
