@@ -1,12 +1,11 @@
 import { Buffer, createCipheriv, createDecipheriv } from 'react-native-quick-crypto';
 import { joinBytes } from '@/services/files';
+import { nextTurn } from '@/services/turns';
 import { TAG_BYTES, type AesGcm } from './types';
 
 const CIPHER = 'aes-256-gcm';
 
-// The cipher and the file handles are synchronous, so without this no progress would be drawn.
-const nextTurn = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
-
+// The cipher and the file handles are synchronous, so each call first lets progress be drawn.
 export const aesGcm: AesGcm = {
     async encrypt({ key, nonce, context }, plain) {
         await nextTurn();
