@@ -169,9 +169,9 @@ export class Caret {
         await this.moveToEnd(survivor ?? pages[clamp(page.index - 1, 0, pages.length - 1)]!);
     }
 
-    /** Null if the caret was moved or hidden during the wait. */
+    /** Null if the caret was sent elsewhere or hidden during the wait. */
     private async prepare(page: Page): Promise<Fonts | null> {
-        const { jumps } = this;
+        const jumps = ++this.jumps;
         const fonts = await this.source.load(textOf(await this.document.load(page.id)));
         return jumps === this.jumps ? fonts : null;
     }

@@ -69,6 +69,13 @@ describe('within a page', () => {
         expect(shown()).toBe('|WWWWWWWW');
     });
 
+    test('of two taps that wait for their page, the later wins', async () => {
+        const { document, caret } = await begin();
+        const [page] = document.pages;
+        await Promise.all([caret.moveToEnd(page), caret.moveTo(page, { x: 0, y: 130 })]);
+        expect(caret.place.index).toBe(3);
+    });
+
     test('lists continue, renumber and end; a heading is followed by body', async () => {
         const { document, typist, caret, insert } = await begin();
         typist.format({ style: 'h1', align: 'centre', colourToken: 'ink-red' });

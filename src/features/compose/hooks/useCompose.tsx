@@ -51,10 +51,11 @@ export function useCompose({
 
     const enterTool = useEffectEvent(() => {
         if (tool !== 'select') selection.clear();
-        if (tool !== 'keyboard') typist.caret.hide();
         if (tool === 'keyboard') typist.caret.moveToEnd(view.focus().page).catch(reportTextFailure);
-        else if (tool && tool !== 'shape') bundledFonts.load('').catch(reportTextFailure);
+        else typist.caret.hide();
     });
+    // Loaded ahead of need, so that the first key after choosing a tool isn't lost.
+    useEffect(() => void bundledFonts.load('').catch(reportTextFailure), []);
     useEffect(() => enterTool(), [tool, document]);
     useEffect(() => () => selection.clear(), [selection]);
     useEffect(() => selection.recolour(colourToken), [selection, colourToken]);
