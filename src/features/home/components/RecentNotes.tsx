@@ -6,9 +6,10 @@ import { PagePreview } from '@/components/PagePreview';
 import { NoteCard } from '@/features/library';
 import { t } from '@/i18n';
 import type { Note } from '@/services/database/notes';
+import { coverColour } from '@/theme';
 import { Shelf } from './Shelf';
 
-const PREVIEW = { width: 96, height: 120 };
+const PREVIEW = { width: 96, height: 96 };
 
 function RecentTile({ note }: { note: Note }): ReactNode {
     const navigation = useNavigation();
@@ -28,6 +29,12 @@ function RecentTile({ note }: { note: Note }): ReactNode {
                 overflow="hidden"
             >
                 {note.firstPageId && <PagePreview pageId={note.firstPageId} {...PREVIEW} />}
+                <Block
+                    position="absolute"
+                    width={3}
+                    height="100%"
+                    style={{ backgroundColor: coverColour(note.colour) }}
+                />
             </Block>
             <Label variant="detailStrong" numberOfLines={2}>
                 {note.title}

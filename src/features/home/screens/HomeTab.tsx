@@ -42,9 +42,9 @@ function Columns({ shortcuts, week }: { shortcuts: Shortcuts; week: StudyWeek })
     const lead = <Lead {...shortcuts} />;
     const favourites = shortcuts.hasNotebooks && <Favourites {...shortcuts.favourites} />;
     const study = (
-        <Block gap="s">
-            <WeekSummary week={week} />
+        <Block gap="l">
             <FocusButton />
+            <WeekSummary week={week} />
         </Block>
     );
     if (width < TWO_COLUMNS_FROM) {

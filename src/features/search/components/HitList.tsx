@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Label, useBottomClearance } from '@/components';
 import { t } from '@/i18n';
 import { HITS_PER_GROUP, type GroupOfHits, type SearchHit } from '@/services/database/search';
@@ -19,9 +19,12 @@ function linesOf({ group, hits, hasMore }: GroupOfHits): Line[] {
     ];
 }
 
-/** Memoised, so that typing doesn't draw the results again. */
-export const HitList = memo(function HitList({ words, groups }: Findings): ReactNode {
+export function HitList({ words, groups }: Findings): ReactNode {
     const paddingBottom = useBottomClearance();
+    const list = useRef<FlashListRef<Line>>(null);
+    const phrase = words.join(' ');
+    useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [phrase]);
+
     const draw = ({ item }: { item: Line }): ReactElement => {
         if (item.type === 'hit') return <HitRow hit={item.hit} words={words} />;
         const isHeading = item.type === 'heading';
@@ -38,8 +41,7 @@ export const HitList = memo(function HitList({ words, groups }: Findings): React
     };
     return (
         <FlashList
-            // New words start at the top.
-            key={words.join(' ')}
+            ref={list}
             data={groups.flatMap(linesOf)}
             renderItem={draw}
             keyExtractor={(line) => line.key}
@@ -50,4 +52,4 @@ export const HitList = memo(function HitList({ words, groups }: Findings): React
             contentContainerStyle={{ paddingHorizontal: 16, paddingBottom }}
         />
     );
-});
+}

@@ -2,26 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Tags from 'lucide-react-native/icons/tags';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { Block, Chip, Field, IconButton, Loaded, Notice, TabFrame } from '@/components';
+import { Block, Chip, Loaded, Notice, TabFrame } from '@/components';
 import { t } from '@/i18n';
 import { HitList } from '../components/HitList';
+import { QueryField } from '../components/QueryField';
 import { TagChips } from '../components/TagChips';
 import { useSearch, type Findings } from '../hooks/useSearch';
 import { useTags } from '../hooks/useTags';
 
-const QUERY_LIMIT = 200;
-
 export function SearchTab(): ReactNode {
     const navigation = useNavigation();
-    const [typed, setTyped] = useState('');
+    const [query, setQuery] = useState('');
     const [tappedIds, setTappedIds] = useState<readonly string[]>([]);
     // A tag that is deleted, or comes off its last note, loses its chip and stops filtering.
     const tags = useTags().data?.filter((tag) => tag.noteCount > 0) ?? [];
     const chosenIds = tappedIds.filter((id) => tags.some((tag) => tag.id === id));
-    const search = useSearch(typed, chosenIds);
+    const search = useSearch(query, chosenIds);
 
     const toggle = ({ id }: { id: string }): void =>
         setTappedIds(
@@ -34,31 +32,11 @@ export function SearchTab(): ReactNode {
             onPress={() => navigation.navigate('Tags')}
         />
     );
-    const clear = (
-        <IconButton
-            icon={X}
-            colour="quiet"
-            label={t('search.clear')}
-            onPress={() => setTyped('')}
-        />
-    );
 
     return (
         <TabFrame title={t('search.title')} trailing={toTags} scroll={false} narrow>
             <Block paddingHorizontal="m" paddingVertical="s">
-                <Field
-                    label={t('search.field')}
-                    hideLabel
-                    placeholder={t('search.field')}
-                    icon={Search}
-                    value={typed}
-                    maxLength={QUERY_LIMIT}
-                    autoCapitalize="none"
-                    autoCorrect={false}
-                    returnKeyType="search"
-                    trailing={typed ? clear : undefined}
-                    onChangeText={setTyped}
-                />
+                <QueryField onQuery={setQuery} />
             </Block>
             <Block>
                 <ScrollView

@@ -6,12 +6,12 @@ import type { ItemRef } from '@/services/database/place';
 import { secondsSpentIn } from '@/services/database/time';
 import { formatDuration } from '../utils/formatDuration';
 
-/** All the time spent in a note, section or notebook. */
+/** All the time spent in a note, section or notebook. Nothing shows until there is some. */
 export function TimeTotal({ item }: { item: ItemRef }): ReactNode {
     const { data: seconds } = useStored(['timeSpent', item.kind, item.id], () =>
         secondsSpentIn(item),
     );
-    if (seconds === undefined) return null;
+    if (!seconds) return null;
     const time = formatDuration(seconds);
     return (
         <Block flexDirection="row" alignItems="center" gap="xs">

@@ -13,7 +13,7 @@ const Minutes = v.pipe(
     v.maxValue(FOCUS_MINUTES.most),
 );
 
-const FocusBlock = v.object({
+const StoredBlock = v.object({
     id: v.string(),
     plannedMin: Minutes,
     /** The time done before the last resume. */
@@ -21,12 +21,12 @@ const FocusBlock = v.object({
     /** Null while paused. */
     runningSince: v.nullable(v.number()),
 });
-export type FocusBlock = v.InferOutput<typeof FocusBlock>;
+export type FocusBlock = v.InferOutput<typeof StoredBlock>;
 
 export const focusMinutes = defineSetting('focusMinutes', Minutes, 25);
 
 /** The block under way. It holds moments rather than a count, so it is true after a restart. */
-export const focusBlock = defineSetting('device.focusBlock', v.nullable(FocusBlock), null);
+export const focusBlock = defineSetting('device.focusBlock', v.nullable(StoredBlock), null);
 
 const plannedMs = (block: FocusBlock): number => block.plannedMin * 60_000;
 

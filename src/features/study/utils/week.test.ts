@@ -1,5 +1,7 @@
+import { readShortcuts } from '@/services/database/shortcuts';
 import { saveTimeEntries, secondsSpentIn } from '@/services/database/time';
-import { change, travelTo, unstudiedLibrary } from '@test/study/library';
+import { disk } from '@test/database';
+import { change, rows, travelTo, unstudiedLibrary } from '@test/study/library';
 import { loadWeek } from './week';
 
 let entries = 0;
@@ -84,4 +86,19 @@ test('totals roll up through nested sections, and follow a move', async () => {
         "UPDATE notes SET notebook_id = 'notebook1', section_id = NULL WHERE id = 'note20'",
     );
     expect(await totals()).toEqual([1, 1, 101, 1101, 10]);
+});
+
+test('Home and the totals never read through all the notes or all the time', async () => {
+    const statements = [];
+    disk.onStatement = (statement) => statements.push(statement);
+    await loadWeek(new Date());
+    await readShortcuts();
+    for (const kind of ['note', 'section', 'notebook']) await secondsSpentIn({ kind, id: 'any' });
+    disk.onStatement = () => {};
+
+    const plans = await Promise.all(statements.map((query) => rows(`EXPLAIN QUERY PLAN ${query}`)));
+    const steps = plans.flat().map((step) => step.detail);
+    expect(steps.filter((step) => /^SCAN (note|page|time|day|earlier)(?!book)/.test(step))).toEqual(
+        ['SCAN notes USING INDEX favourite_notes', 'SCAN notes USING INDEX notes_by_opening'],
+    );
 });
