@@ -1,4 +1,7 @@
-import type { PageAssets } from '@/page/paint/pictures';
-
-// PENDING
-export const loadPrint: PageAssets['print'] = () => Promise.reject(new Error('PENDING'));
+export { discardPdf, takeInPdf, type ExaminedPdf } from './intake';
+export { EngineView } from './link/EngineView';
+export { PdfError } from './PdfError';
+export { loadPrint } from './print';
+export { drawOriginal } from './original';
+export { indexPdfTexts, keepPdfTextsIndexed } from './textIndex';
+export { loadWords } from './words';

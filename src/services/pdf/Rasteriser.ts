@@ -1,0 +1,112 @@
+import { Cancelled, isFault, PdfError } from './PdfError';
+import type { Job, JobKind, Jobs, Link, Reply, Request } from './protocol';
+import { supply, type Sources } from './supplies';
+
+/** How long the engine may be silent before it is taken to have hung. */
+export const PATIENCE_SECONDS = 20;
+
+const URGENCIES = ['now', 'soon', 'idle'] as const;
+
+export interface JobOptions {
+    readonly urgency: (typeof URGENCIES)[number];
+    readonly signal?: AbortSignal;
+}
+
+/** Runs jobs on the engine one at a time, starting it when needed and again when it fails. */
+export class Rasteriser {
+    private link: Link | null = null;
+    private busy = false;
+    private readonly waiting: { rank: number; start(): void }[] = [];
+    /** The pages that hung or crashed the engine, which don't get to do so again. */
+    private readonly fatalPages = new Map<string, PdfError>();
+
+    constructor(
+        private readonly startLink: () => Link,
+        private readonly sources: Sources,
+    ) {}
+
+    async run<Kind extends JobKind>(
+        path: string,
+        job: Job<Kind> & { kind: Kind },
+        { urgency, signal }: JobOptions,
+    ): Promise<Jobs[Kind]['output']> {
+        await new Promise<void>((start) => {
+            this.waiting.push({ rank: URGENCIES.indexOf(urgency), start });
+            this.startNext();
+        });
+        try {
+            return (await this.runGuarded(path, job as Job, signal)) as Jobs[Kind]['output'];
+        } finally {
+            this.busy = false;
+            this.startNext();
+        }
+    }
+
+    private startNext(): void {
+        if (this.busy || this.waiting.length === 0) return;
+        const rank = Math.min(...this.waiting.map((turn) => turn.rank));
+        const next = this.waiting.findIndex((turn) => turn.rank === rank);
+        this.busy = true;
+        this.waiting.splice(next, 1)[0]!.start();
+    }
+
+    private async runGuarded(path: string, job: Job, signal?: AbortSignal): Promise<unknown> {
+        const page = 'pageNumber' in job ? `${path}#${job.pageNumber}` : null;
+        if (page && this.fatalPages.has(page)) throw this.fatalPages.get(page);
+        try {
+            return await this.converse(path, job, signal).catch((error: unknown) => {
+                // The system may have ended the engine to free memory, through no fault of the job.
+                if (!isFault(error, 'crashed', 'engine')) throw error;
+                return this.converse(path, job, signal);
+            });
+        } catch (error) {
+            if (page && isFault(error, 'crashed', 'hung')) this.fatalPages.set(page, error);
+            throw error;
+        }
+    }
+
+    private async converse(path: string, job: Job, signal?: AbortSignal): Promise<unknown> {
+        if (signal?.aborted) throw new Cancelled();
+        const size = await this.sources.sizeOf(path);
+        if (size === null) throw new PdfError('missing');
+        const link = await this.runningLink();
+        while (!signal?.aborted) {
+            const reply = await this.send(link, { type: 'job', path, size, job });
+            if (reply.type === 'done') return reply.output;
+            if (reply.type === 'refused') throw new PdfError(reply.refusal);
+            await supply(this.sources, path, reply, (request) => this.send(link, request));
+        }
+        throw new Cancelled();
+    }
+
+    private async runningLink(): Promise<Link> {
+        if (this.link) return this.link;
+        const link = (this.link = this.startLink());
+        // Greeted apart from any job, so that no page is blamed for an engine that won't start.
+        await this.send(link, { type: 'greeting' }).catch(() => {
+            throw new PdfError('engine');
+        });
+        return link;
+    }
+
+    private async send(link: Link, request: Request): Promise<Exclude<Reply, { type: 'crashed' }>> {
+        const reply = await withinPatience(link.send(request));
+        if (reply && reply.type !== 'crashed') return reply;
+        link.stop();
+        this.link = null;
+        throw new PdfError(reply ? 'crashed' : 'hung');
+    }
+}
+
+/** The watchdog. It counts ticks, not time, since a suspended app's engine is suspended too. */
+function withinPatience(reply: Promise<Reply>): Promise<Reply | null> {
+    return new Promise((resolve, reject) => {
+        let seconds = 0;
+        const ticking = setInterval(() => {
+            if (++seconds < PATIENCE_SECONDS) return;
+            clearInterval(ticking);
+            resolve(null);
+        }, 1000);
+        reply.finally(() => clearInterval(ticking)).then(resolve, reject);
+    });
+}

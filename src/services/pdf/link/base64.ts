@@ -1,0 +1,1 @@
+export { fromByteArray, toByteArray } from 'react-native-quick-base64';
