@@ -1,7 +1,9 @@
 import type { Link, Reply } from '../protocol';
 
 export function startLink(): Link {
-    const worker = new Worker(new URL('./worker', window.location.href));
+    // Resolved here, since the worker would take a relative address from its own folder.
+    const wasm = new URL(require('@embedpdf/pdfium/pdfium.wasm'), document.baseURI);
+    const worker = new Worker(new URL('./worker', window.location.href), { name: wasm.href });
     return {
         send: (request) =>
             new Promise((resolve) => {

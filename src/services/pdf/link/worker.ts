@@ -3,7 +3,7 @@ import { JPEG_QUALITY } from '../engine/draw';
 import { serveRequests, type Encode } from '../engine/Engine';
 import type { Request } from '../protocol';
 
-// The engine's entry on web.
+// The engine's entry on web. The worker's name is the address of PDFium's wasm.
 
 const encode: Encode = async ({ rgba, width, height }, type) => {
     const canvas = new OffscreenCanvas(width, height);
@@ -14,9 +14,7 @@ const encode: Encode = async ({ rgba, width, height }, type) => {
     return new Uint8Array(await blob.arrayBuffer());
 };
 
-const wasm = fetch(require('@embedpdf/pdfium/pdfium.wasm')).then((response) =>
-    response.arrayBuffer(),
-);
+const wasm = fetch(self.name).then((response) => response.arrayBuffer());
 const answer = serveRequests(wasm, encode);
 
 self.onmessage = async ({ data }: MessageEvent<Request>) => self.postMessage(await answer(data));
