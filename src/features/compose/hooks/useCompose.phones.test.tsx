@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { ThemeProvider } from '@shopify/restyle';
 import { PNG } from 'pngjs';
 import { useState } from 'react';
-import { DeviceEventEmitter, TextInput } from 'react-native';
+import { DeviceEventEmitter, Platform, TextInput } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { SheetHost } from '@/components/sheet/SheetHost';
 import { listFiles, MEDIA_FOLDER } from '@/services/files';
@@ -83,12 +83,13 @@ test('a phone’s input types, joins lines and stays above the keyboard', async 
     expect(renders).toHaveBeenCalledTimes(1);
 });
 
-test('without access to photos, one comes from a file, scaled down and set on white', async () => {
+test('a photo comes in without permission, scaled down and set on white', async () => {
     const { addPhoto, elements } = await openEditor(null);
     photoLibrary.granted = false;
-    chooseDocument('diagram.png', transparentPng(4096, 40));
+    photoLibrary.choice = chooseDocument('diagram.png', transparentPng(4096, 40));
     const adding = addPhoto();
-    fireEvent.press(await screen.findByText('Choose a file'));
+    // Android's own picker needs none.
+    if (Platform.OS === 'ios') fireEvent.press(await screen.findByText('Choose a file'));
     await act(() => adding);
 
     expect(screen.getByLabelText('Delete photo')).toBeTruthy();
