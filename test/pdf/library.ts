@@ -26,10 +26,10 @@ export const rowsOf = (table) => read((sql) => sql.all(`SELECT * FROM ${table}`)
 export const examine = (bytes) =>
     takeInPdf(chooseDocument('Cells.pdf', bytes), new AbortController().signal, () => {});
 
-/** Imports the whole file as a note, and gives its pages. */
-export async function importPages(bytes) {
+/** Imports a file, or its first `count` pages, as a note, and gives its pages. */
+export async function importPages(bytes, count) {
     const pdf = await examine(bytes);
-    const noteId = await storeAsNote(pdf, { from: 1, to: pdf.pageCount }, shelf.place);
+    const noteId = await storeAsNote(pdf, { from: 1, to: count ?? pdf.pageCount }, shelf.place);
     return (await rowsOf('pages')).map(readPage).filter((page) => page.noteId === noteId);
 }
 
