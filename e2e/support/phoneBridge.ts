@@ -4,6 +4,7 @@ import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { FONT_URLS } from '../../test/pdf/fontFiles';
 import * as base64 from '../../test/standIns/react-native-quick-base64';
 
 const FOLDER = resolve('dist-engine');
@@ -50,8 +51,6 @@ function installBridge() {
         injectedObjectJson: () => JSON.stringify({ EXPO_DOM_HOST_OS: 'android', initialProps }),
     };
 }
-
-const FONT_PACKAGES = { Arimo: 'arimo', NotoSansSC: 'noto-sans-sc', NotoSansKR: 'noto-sans-kr' };
 
 /** A rasteriser for `files`, which are buffers by path, and a record of its web views' traffic. */
 export function phoneRasteriser(browser, address, files) {
@@ -100,10 +99,7 @@ export function phoneRasteriser(browser, address, files) {
         sizeOf: async (path) => files[path].length,
         read: async (path, start, length) =>
             new Uint8Array(files[path].subarray(start, start + length)),
-        font: async (font) => {
-            const file = `@expo-google-fonts/${FONT_PACKAGES[font]}/400Regular/${font}_400Regular.ttf`;
-            return new Uint8Array(readFileSync(require.resolve(file)));
-        },
+        font: async (font) => new Uint8Array(readFileSync(new URL(FONT_URLS[font]))),
     });
     const run = (path, job) => rasteriser.run(path, job, { urgency: 'now' });
 

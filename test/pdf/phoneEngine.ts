@@ -1,7 +1,6 @@
 // The phone's PDF service with the real PDFium, which runs here in place of in a web view.
 // Import it before anything that imports '@/services/pdf'.
 import { readFileSync } from 'node:fs';
-import { pathToFileURL } from 'node:url';
 import { TextDecoder } from 'node:util';
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { serveRequests } from '@/services/pdf/engine/Engine';
@@ -11,14 +10,7 @@ import { serveExchange } from '@/services/pdf/link/wire';
 jest.mock('expo-asset', () => ({
     Asset: { fromModule: (localUri) => ({ downloadAsync: async () => ({ localUri }) }) },
 }));
-for (const [name, face] of [
-    ['arimo', 'Arimo'],
-    ['noto-sans-sc', 'NotoSansSC'],
-    ['noto-sans-kr', 'NotoSansKR'],
-]) {
-    const file = require.resolve(`@expo-google-fonts/${name}/400Regular/${face}_400Regular.ttf`);
-    jest.doMock(file, () => pathToFileURL(file).href);
-}
+jest.mock('@/services/pdf/fontFiles', () => ({ FONT_FILES: require('./fontFiles').FONT_URLS }));
 
 // A web view has the whole of TextDecoder, where Expo's reads only UTF-8.
 Object.assign(globalThis, { TextDecoder });

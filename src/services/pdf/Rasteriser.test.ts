@@ -1,9 +1,10 @@
 import { freshShelf, importPages, printOf, rowsOf, webView } from '@test/pdf/library';
 import { numberedPdf, numberShown } from '@test/pdf/fixtures';
+import { boundsOfSize } from '@/page/model/geometry';
 import { MEDIA_FOLDER, removePath } from '@/services/files';
-import { indexPdfTexts } from '.';
+import { indexPdfTexts, loadPrint } from '.';
 import { useBridge } from './link/startLink';
-import { PATIENCE_SECONDS } from './Rasteriser';
+import { PATIENCE_SECONDS } from './watchdog';
 
 const NEVER = new Promise(() => {});
 const numberOn = async (page, scale = 0.5) => numberShown((await printOf(page, scale)).colourAt);
@@ -34,6 +35,21 @@ test('a page that hangs the engine costs only that page, once, and says so', asy
 
     await expect(numberOn(pages[1], 1)).rejects.toThrow('takes too long');
     expect(webView.starts).toBe(starts + 1);
+});
+
+test('scrolling away from a page that hangs frees the engine soon, and does not condemn the page', async () => {
+    webView.intercept = ({ job }) => (job?.pageNumber === 2 ? NEVER : undefined);
+    const scrolling = new AbortController();
+    const request = { region: boundsOfSize(pages[1]), scale: 1, signal: scrolling.signal };
+    loadPrint(pages[1], request).catch(() => {});
+    await jest.advanceTimersByTimeAsync(500);
+    scrolling.abort();
+    await jest.advanceTimersByTimeAsync(3000);
+    expect(webView.requests.at(-1).job.pageNumber).toBe(2);
+    expect(useBridge.getState().link).toBeNull();
+
+    webView.reset();
+    expect(await inTime(numberOn(pages[1]))).toBe(2);
 });
 
 test('a slow page is not taken for a hung one', async () => {

@@ -1,13 +1,13 @@
 import { Cancelled, isFault, PdfError } from './PdfError';
 import type { Job, JobKind, Jobs, Link, Reply, Request } from './protocol';
 import { supply, type Sources } from './supplies';
-
-/** How long the engine may be silent before it is taken to have hung. */
-export const PATIENCE_SECONDS = 20;
+import { watched } from './watchdog';
 
 const URGENCIES = ['now', 'soon', 'idle'] as const;
 
-export interface JobOptions {
+type Answer = Exclude<Reply, { type: 'crashed' }>;
+
+interface JobOptions {
     readonly urgency: (typeof URGENCIES)[number];
     readonly signal?: AbortSignal;
 }
@@ -71,7 +71,7 @@ export class Rasteriser {
         if (size === null) throw new PdfError('missing');
         const link = await this.runningLink();
         while (!signal?.aborted) {
-            const reply = await this.send(link, { type: 'job', path, size, job });
+            const reply = await this.send(link, { type: 'job', path, size, job }, signal);
             if (reply.type === 'done') return reply.output;
             if (reply.type === 'refused') throw new PdfError(reply.refusal);
             await supply(this.sources, path, reply, (request) => this.send(link, request));
@@ -89,24 +89,12 @@ export class Rasteriser {
         return link;
     }
 
-    private async send(link: Link, request: Request): Promise<Exclude<Reply, { type: 'crashed' }>> {
-        const reply = await withinPatience(link.send(request));
-        if (reply && reply.type !== 'crashed') return reply;
+    private async send(link: Link, request: Request, signal?: AbortSignal): Promise<Answer> {
+        const reply = await watched(link.send(request), signal);
+        if (reply.type !== 'crashed' && reply.type !== 'hung' && reply.type !== 'abandoned')
+            return reply;
         link.stop();
         this.link = null;
-        throw new PdfError(reply ? 'crashed' : 'hung');
+        throw reply.type === 'abandoned' ? new Cancelled() : new PdfError(reply.type);
     }
-}
-
-/** The watchdog. It counts ticks, not time, since a suspended app's engine is suspended too. */
-function withinPatience(reply: Promise<Reply>): Promise<Reply | null> {
-    return new Promise((resolve, reject) => {
-        let seconds = 0;
-        const ticking = setInterval(() => {
-            if (++seconds < PATIENCE_SECONDS) return;
-            clearInterval(ticking);
-            resolve(null);
-        }, 1000);
-        reply.finally(() => clearInterval(ticking)).then(resolve, reject);
-    });
 }

@@ -82,7 +82,12 @@ test('P6: annotations with no drawing of their own, and filled fields, all show'
     const fill = (pdf) => {
         const page = pdf.addPage([400, 50]);
         for (const annotation of annotations) {
-            const dictionary = pdf.context.obj({ Type: 'Annot', C: [1, 0, 0], Contents: PDFString.of('Note'), ...annotation });
+            const dictionary = pdf.context.obj({
+                Type: 'Annot',
+                C: [1, 0, 0],
+                Contents: PDFString.of('Note'),
+                ...annotation,
+            });
             page.node.addAnnot(pdf.context.register(dictionary));
         }
         const field = pdf.getForm().createTextField('name');
@@ -98,10 +103,18 @@ test('P6: annotations with no drawing of their own, and filled fields, all show'
     expect(marked).toEqual([true, true, true, true, true, true, true, false]);
 });
 
+const WESTERN_FONTS = [
+    ['TrueType', 'Arial'],
+    ['TrueType', 'Verdana'],
+    ['Type1', 'Times-Roman'],
+    ['Type1', 'Times-BoldItalic'],
+    ['Type1', 'Helvetica-Bold'],
+];
+
 test('fonts that a file leaves out are drawn with the bundled ones', async () => {
     const [page] = await importPages(
         await makePdf((pdf) => {
-            const page = pdf.addPage([200, 40]);
+            const page = pdf.addPage([360, 40]);
             printWithoutFont(page, {
                 text: '働',
                 collection: 'Japan1',
@@ -131,13 +144,15 @@ test('fonts that a file leaves out are drawn with the bundled ones', async () =>
                 y: 10,
             });
             const Encoding = { BaseEncoding: 'WinAnsiEncoding', Differences: [65, 'afii10024'] };
-            const cyrillic = { Type: 'Font', Subtype: 'TrueType', BaseFont: 'Arial', Encoding };
-            page.node.setFontDictionary(PDFName.of('Cyrillic'), pdf.context.obj(cyrillic));
-            addContent(page, 'BT /Cyrillic 24 Tf 165 10 Td (A) Tj ET');
+            for (const [i, [Subtype, BaseFont]] of WESTERN_FONTS.entries()) {
+                const font = pdf.context.obj({ Type: 'Font', Subtype, BaseFont, Encoding });
+                page.node.setFontDictionary(PDFName.of(`Cyrillic${i}`), font);
+                addContent(page, `BT /Cyrillic${i} 24 Tf ${165 + i * 40} 10 Td (A) Tj ET`);
+            }
         }),
     );
     const { markedIn } = await printOf(page);
-    for (let cell = 0; cell < 5; cell++) {
+    for (let cell = 0; cell < 9; cell++) {
         const [left, , right] = markedIn([cell * 40, 0, cell * 40 + 40, 40]);
         expect(right - left).toBeGreaterThan(17);
     }

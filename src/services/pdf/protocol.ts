@@ -29,7 +29,19 @@ export type Job<Kind extends JobKind = JobKind> = {
     [K in Kind]: { readonly kind: K } & Jobs[K]['input'];
 }[Kind];
 
-export const FALLBACK_FONTS = ['Arimo', 'NotoSansSC', 'NotoSansKR'] as const;
+/** The bundled fonts. The first eight have the names and the widths of PDF's standard faces. */
+export const FALLBACK_FONTS = [
+    'Helvetica',
+    'Helvetica-Bold',
+    'Helvetica-Oblique',
+    'Helvetica-BoldOblique',
+    'Times-Roman',
+    'Times-Bold',
+    'Times-Italic',
+    'Times-BoldItalic',
+    'Han',
+    'Hangul',
+] as const;
 export type FallbackFont = (typeof FALLBACK_FONTS)[number];
 
 export interface ByteRange {

@@ -59,7 +59,8 @@ for (const { file, expect: outcome, pages: count, sizes, word } of manifest) {
         );
 
         const [first] = pages;
-        const [ours] = (await printOf(first, LONG_SIDE / Math.max(first.width, first.height))).patches;
+        const [ours] = (await printOf(first, LONG_SIDE / Math.max(first.width, first.height)))
+            .patches;
         expect(likeness(ours, popplerPage(file, ours))).toBeGreaterThan(0.95);
 
         await indexPdfTexts();

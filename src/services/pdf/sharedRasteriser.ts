@@ -2,17 +2,11 @@ import { Asset } from 'expo-asset';
 import type { Page } from '@/page/model/page';
 import { pdfFileOf } from '@/services/database/pdfs';
 import { fileSize, mediaPath, readRange } from '@/services/files';
+import { FONT_FILES } from './fontFiles';
 import { startLink } from './link/startLink';
 import { PdfError } from './PdfError';
-import type { FallbackFont } from './protocol';
 import { Rasteriser } from './Rasteriser';
 import { readAsset } from './readAsset';
-
-const FONT_FILES: Record<FallbackFont, number> = {
-    Arimo: require('@expo-google-fonts/arimo/400Regular/Arimo_400Regular.ttf'),
-    NotoSansSC: require('@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf'),
-    NotoSansKR: require('@expo-google-fonts/noto-sans-kr/400Regular/NotoSansKR_400Regular.ttf'),
-};
 
 /** The app's one rasteriser. A file is named by the path that its row holds. */
 export const rasteriser = new Rasteriser(startLink, {

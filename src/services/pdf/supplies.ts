@@ -2,7 +2,7 @@ import { PdfError } from './PdfError';
 import type { ByteRange, FallbackFont, Request } from './protocol';
 
 /** The most that one message carries, so that the bridge never holds a thread for long. */
-export const MESSAGE_BYTES = 512 * 1024;
+const MESSAGE_BYTES = 512 * 1024;
 
 /** Where the engine's bytes come from. */
 export interface Sources {
@@ -30,7 +30,7 @@ function inMessages(ranges: readonly ByteRange[]): ByteRange[][] {
     return messages;
 }
 
-/** The messages that give the engine what it said it needs, each read only when it is next. */
+/** Sends the engine what it said it needs, reading each message only when it is next. */
 export async function supply(
     sources: Sources,
     path: string,

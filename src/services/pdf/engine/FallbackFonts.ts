@@ -3,17 +3,16 @@ import { bytesAt, storeWords, type Pdfium } from './pdfium';
 
 /** By Windows character set: Japanese, Korean, and simplified and traditional Chinese. */
 const FONT_BY_CHARSET: Readonly<Record<number, FallbackFont>> = {
-    128: 'NotoSansSC',
-    129: 'NotoSansKR',
-    134: 'NotoSansSC',
-    136: 'NotoSansSC',
+    128: 'Han',
+    129: 'Hangul',
+    134: 'Han',
+    136: 'Han',
 };
-/** The face in which PDFium looks for any letter that a font lacks, such as Greek or Cyrillic. */
-const LAST_RESORT = 'Helvetica';
 
 /**
- * Stands in for the system's fonts. PDFium's own faces have only Western letters, so the others
- * are asked of the app when a file first needs one. A font's handle is its place in the list.
+ * Stands in for the system's fonts. PDFium's own faces have only Western letters, so fuller ones
+ * are asked of the app when a file first needs them. PDFium itself turns to Helvetica for a letter
+ * that another face lacks. A font's handle is its place in the list.
  */
 export class FallbackFonts {
     readonly missing = new Set<FallbackFont>();
@@ -28,9 +27,7 @@ export class FallbackFonts {
         };
 
         const mapFont = (...[, , , charset, , face]: number[]): number =>
-            this.handleOf(
-                FONT_BY_CHARSET[charset!] ?? (UTF8ToString(face!) === LAST_RESORT ? 'Arimo' : null),
-            );
+            this.handleOf(FONT_BY_CHARSET[charset!] ?? UTF8ToString(face!));
         const getData = (
             _: number,
             font: number,
@@ -61,7 +58,8 @@ export class FallbackFonts {
     }
 
     /** 0 leaves PDFium to its own faces. */
-    private handleOf(font: FallbackFont | null): number {
+    private handleOf(name: string): number {
+        const font = FALLBACK_FONTS.find((known) => known === name);
         if (!font) return 0;
         if (this.files.has(font)) return FALLBACK_FONTS.indexOf(font) + 1;
         this.missing.add(font);
