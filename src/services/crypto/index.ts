@@ -1,1 +1,1 @@
-export { BrokenSealError, openSealedFile, sealFile } from './sealedFile';
+export { BrokenSealError, openSealed, writeSealed } from './sealedFile';

@@ -1,8 +1,8 @@
 import { CryptoDigestAlgorithm, digest, getRandomBytes } from 'expo-crypto';
 import {
-    fileSize,
     joinBytes,
-    readRange,
+    type Append,
+    type ByteSource,
     uint32At,
     uint32Bytes,
     writeInPieces,
@@ -22,12 +22,13 @@ const HEADER_BYTES = FORMAT_AT + 4 + SALT_BYTES;
 
 const SEGMENT_BYTES = 4 * 2 ** 20;
 const SEAL_BYTES = NONCE_BYTES + TAG_BYTES;
+const SEALED_SEGMENT_BYTES = SEGMENT_BYTES + SEAL_BYTES;
 const BODY_AT = HEADER_BYTES + SEAL_BYTES;
 
-export class BrokenSealError extends Error {}
+// Enough for several files to be unpacked at once, with no segment opened twice.
+const SEGMENTS_KEPT = 6;
 
-/** Told how much is done, from 0 to 1. Throwing stops the work. */
-type OnSegment = (fraction: number) => void;
+export class BrokenSealError extends Error {}
 
 /** Segment 0 is empty, and vouches for the header alone. */
 interface Segment {
@@ -68,61 +69,85 @@ async function sealerFor(header: Bytes): Promise<Sealer> {
     };
 }
 
-/** Converts a file as one or more segments, each while the one before is being written. */
-async function convertSegments(
-    source: { path: StoredPath; start: number; pieceBytes: number },
-    convert: (segment: Segment, piece: Bytes) => Promise<Bytes>,
-    append: (bytes: Bytes) => Promise<void>,
-    onSegment: OnSegment,
-): Promise<void> {
-    const { path, start, pieceBytes } = source;
-    const count = Math.max(1, Math.ceil((((await fileSize(path)) ?? 0) - start) / pieceBytes));
-    const next = async (index: number): Promise<Bytes> => {
-        const piece = await readRange(path, start + (index - 1) * pieceBytes, pieceBytes);
-        return convert({ index, isLast: index === count }, piece);
-    };
-    let converted = await next(1);
-    for (let index = 2; index <= count; index++) {
-        [converted] = await Promise.all([next(index), append(converted)]);
-        onSegment(index / count);
-    }
-    await append(converted);
-}
-
-export async function sealFile(
-    from: StoredPath,
+/** Writes all that `produce` appends, sealed, while holding one segment at a time. */
+export async function writeSealed(
     to: StoredPath,
     format: number,
-    onSegment: OnSegment,
+    produce: (append: Append) => Promise<void>,
 ): Promise<void> {
     const header = joinBytes([ascii(MAGIC), uint32Bytes(format), getRandomBytes(SALT_BYTES)]);
     const { seal } = await sealerFor(header);
-    await writeInPieces(to, async (append) => {
-        await append(joinBytes([header, await seal(HEADER_SEGMENT, new Uint8Array())]));
-        await convertSegments(
-            { path: from, start: 0, pieceBytes: SEGMENT_BYTES },
-            seal,
-            append,
-            onSegment,
-        );
+    await writeInPieces(to, async (write) => {
+        const plain = new Uint8Array(SEGMENT_BYTES);
+        let filled = 0;
+        let index = 0;
+        let unwritten = joinBytes([header, await seal(HEADER_SEGMENT, new Uint8Array())]);
+
+        // Each segment is sealed while the one before it is being written.
+        const endSegment = async (isLast: boolean): Promise<void> => {
+            const sealing = seal({ index: ++index, isLast }, plain.subarray(0, filled));
+            [unwritten] = await Promise.all([sealing, write(unwritten)]);
+            filled = 0;
+        };
+
+        await produce(async (bytes) => {
+            for (let at = 0; at < bytes.length;) {
+                if (filled === SEGMENT_BYTES) await endSegment(false);
+                const piece = bytes.subarray(at, at + SEGMENT_BYTES - filled);
+                plain.set(piece, filled);
+                filled += piece.length;
+                at += piece.length;
+            }
+        });
+        await endSegment(true);
+        await write(unwritten);
     });
 }
 
-export interface SealedFile {
+function unsealed(file: ByteSource, { open }: Sealer): ByteSource {
+    const count = Math.ceil((file.size - BODY_AT) / SEALED_SEGMENT_BYTES);
+    const size = file.size - BODY_AT - count * SEAL_BYTES;
+    if (size <= (count - 1) * SEGMENT_BYTES || count < 1)
+        throw new BrokenSealError('The file is cut short');
+
+    const recent = new Map<number, Promise<Bytes>>();
+    const segmentAt = (place: number): Promise<Bytes> => {
+        const segment =
+            recent.get(place) ??
+            file
+                .read(BODY_AT + place * SEALED_SEGMENT_BYTES, SEALED_SEGMENT_BYTES)
+                .then((sealed) => open({ index: place + 1, isLast: place + 1 === count }, sealed));
+        recent.delete(place);
+        recent.set(place, segment);
+        if (recent.size > SEGMENTS_KEPT) recent.delete(recent.keys().next().value!);
+        return segment;
+    };
+
+    return {
+        size,
+        async read(start, length) {
+            const pieces: Bytes[] = [];
+            const end = Math.min(start + length, size);
+            for (let at = start; at < end; at += pieces.at(-1)!.length) {
+                const segment = await segmentAt(Math.floor(at / SEGMENT_BYTES));
+                pieces.push(segment.subarray(at % SEGMENT_BYTES).subarray(0, end - at));
+            }
+            return joinBytes(pieces);
+        },
+    };
+}
+
+interface SealedFile {
     readonly format: number;
-    unsealTo(to: StoredPath, onSegment: OnSegment): Promise<void>;
+    /** What was sealed. A read rejects if any byte that it depends on is altered. */
+    contents(): ByteSource;
 }
 
 /** Checks the header alone, so that a newer format is told from an altered one. */
-export async function openSealedFile(path: StoredPath): Promise<SealedFile> {
-    const start = await readRange(path, 0, BODY_AT);
+export async function openSealed(file: ByteSource): Promise<SealedFile> {
+    const start = await file.read(0, BODY_AT);
     const header = start.subarray(0, HEADER_BYTES);
-    const { open } = await sealerFor(header);
-    await open(HEADER_SEGMENT, start.subarray(HEADER_BYTES));
-    const body = { path, start: BODY_AT, pieceBytes: SEGMENT_BYTES + SEAL_BYTES };
-    return {
-        format: uint32At(header, FORMAT_AT),
-        unsealTo: (to, onSegment) =>
-            writeInPieces(to, (append) => convertSegments(body, open, append, onSegment)),
-    };
+    const sealer = await sealerFor(header);
+    await sealer.open(HEADER_SEGMENT, start.subarray(HEADER_BYTES));
+    return { format: uint32At(header, FORMAT_AT), contents: () => unsealed(file, sealer) };
 }

@@ -16,6 +16,13 @@ export interface RowFilter {
 
 const EVERY_ROW: RowFilter = { where: () => 'TRUE', params: [] };
 
+const MEDIA_PATH = /^[a-z]{1,20}\/[\w-][\w.-]{0,99}$/;
+
+/** Whether a path is as the app writes them. A row with another travels, but without a file. */
+export function isMediaPath(path: string | null): path is string {
+    return typeof path === 'string' && MEDIA_PATH.test(path);
+}
+
 const PhotoPayload = v.pipe(v.string(), v.parseJson(), v.object({ filePath: v.string() }));
 
 function photoPathIn(payload: unknown): string | null {

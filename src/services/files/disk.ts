@@ -1,6 +1,6 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { MEDIA_FOLDER, type StoredPath } from './paths';
-import type { Disk } from './types';
+import type { Bytes, Disk } from './types';
 
 /** The `file://` address of a file or folder, whether or not it exists. */
 export function nativeUri(path: StoredPath): string {
@@ -19,6 +19,16 @@ export function destination(path: StoredPath): File {
     return fileAt(path);
 }
 
+function bytesOf(file: File, start: number, length: number): Bytes {
+    const handle = file.open(FileMode.ReadOnly);
+    try {
+        handle.offset = start;
+        return handle.readBytes(length);
+    } finally {
+        handle.close();
+    }
+}
+
 export const disk: Disk = {
     async writeInPieces(path, produce) {
         const file = fileAt(path);
@@ -33,14 +43,14 @@ export const disk: Disk = {
 
     readFile: async (path) => fileAt(path).bytes(),
 
-    async readRange(path, start, length) {
-        const handle = fileAt(path).open(FileMode.ReadOnly);
-        try {
-            handle.offset = start;
-            return handle.readBytes(length);
-        } finally {
-            handle.close();
-        }
+    async openFile(path) {
+        const file = fileAt(path);
+        return { size: file.size, read: async (start, length) => bytesOf(file, start, length) };
+    },
+
+    async openPicked(uri, spare) {
+        await disk.takeIn(uri, spare);
+        return disk.openFile(spare);
     },
 
     async fileSize(path) {

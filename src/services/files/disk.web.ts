@@ -1,5 +1,5 @@
 import { fileName, type StoredPath } from './paths';
-import type { Disk, FolderEntry } from './types';
+import type { ByteSource, Disk, FolderEntry } from './types';
 
 /** `move` is in the browsers, but not yet in TypeScript's description of them. */
 interface MovableFile extends FileSystemFileHandle {
@@ -24,6 +24,15 @@ const writableAt = async (path: StoredPath): Promise<FileSystemWritableFileStrea
 /** The stored file as a Blob, which reads from the disk as it is used. */
 export const blobAt = async (path: StoredPath): Promise<Blob> => (await handleAt(path)).getFile();
 
+// The address is a blob: one, so nothing leaves the browser.
+const pickedBlob = async (uri: string): Promise<Blob> => (await fetch(uri)).blob();
+
+const sourceOf = (blob: Blob): ByteSource => ({
+    size: blob.size,
+    read: async (start, length) =>
+        new Uint8Array(await blob.slice(start, start + length).arrayBuffer()),
+});
+
 function nullIfAbsent(error: DOMException): null {
     if (error.name !== 'NotFoundError') throw error;
     return null;
@@ -43,10 +52,9 @@ export const disk: Disk = {
 
     readFile: async (path) => new Uint8Array(await (await blobAt(path)).arrayBuffer()),
 
-    async readRange(path, start, length) {
-        const range = (await blobAt(path)).slice(start, start + length);
-        return new Uint8Array(await range.arrayBuffer());
-    },
+    openFile: (path) => blobAt(path).then(sourceOf),
+
+    openPicked: (uri) => pickedBlob(uri).then(sourceOf),
 
     fileSize: (path) => blobAt(path).then((blob) => blob.size, nullIfAbsent),
 
@@ -75,9 +83,10 @@ export const disk: Disk = {
     releaseUri: (uri) => URL.revokeObjectURL(uri),
 
     async takeIn(uri, to) {
-        // The address is a blob: one, so nothing leaves the browser.
-        const blob = await (await fetch(uri)).blob();
-        await blob.stream().pipeTo(await writableAt(to));
+        const blob = await pickedBlob(uri);
+        const stream = await writableAt(to);
+        await stream.write(blob);
+        await stream.close();
     },
 
     async freeSpace() {

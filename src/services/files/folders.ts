@@ -1,6 +1,7 @@
 import { newId } from '@/page/model/ids';
 import { disk } from './disk';
 import { childPath, TEMP_FOLDER, type StoredPath } from './paths';
+import type { Bytes } from './types';
 
 /** Every file below a folder, by its path from there. */
 export async function listFiles(folder: StoredPath): Promise<string[]> {
@@ -12,6 +13,11 @@ export async function listFiles(folder: StoredPath): Promise<string[]> {
                 files.push(`${name}/${file}`);
     }
     return files;
+}
+
+/** Gives fewer bytes where the file ends first. */
+export async function readRange(path: StoredPath, start: number, length: number): Promise<Bytes> {
+    return (await disk.openFile(path)).read(start, length);
 }
 
 /** The path of a new, empty folder that lasts until the next launch at most. */

@@ -6,14 +6,22 @@ export const {
     freeSpace,
     moveFile,
     readFile,
-    readRange,
+    openFile,
+    openPicked,
     releaseUri,
     removePath,
     takeIn,
     writeInPieces,
 } = disk;
 export { joinBytes, uint32At, uint32Bytes } from './bytes';
-export { clearTempFolders, listFiles, newTempFolder, withTempFolder, writeFile } from './folders';
+export {
+    clearTempFolders,
+    listFiles,
+    newTempFolder,
+    readRange,
+    withTempFolder,
+    writeFile,
+} from './folders';
 export {
     CACHE_FOLDER,
     cachePath,
@@ -24,5 +32,6 @@ export {
     TEMP_FOLDER,
     type StoredPath,
 } from './paths';
+export { inLanes } from './inLanes';
 export { pickDocument, type PickedDocument } from './pickDocument';
-export type { Append, Bytes } from './types';
+export type { Append, Bytes, ByteSource } from './types';

@@ -4,6 +4,12 @@ export type Bytes = Uint8Array<ArrayBuffer>;
 
 export type Append = (bytes: Uint8Array) => Promise<void>;
 
+/** A file that is read by ranges. A range is shorter where the file ends first. */
+export interface ByteSource {
+    readonly size: number;
+    readonly read: (start: number, length: number) => Promise<Bytes>;
+}
+
 export interface FolderEntry {
     readonly name: string;
     readonly isFolder: boolean;
@@ -14,8 +20,9 @@ export interface Disk {
     /** Writes a file piece by piece. */
     writeInPieces(path: StoredPath, produce: (append: Append) => Promise<void>): Promise<void>;
     readFile(path: StoredPath): Promise<Bytes>;
-    /** Gives fewer bytes where the file ends first. */
-    readRange(path: StoredPath, start: number, length: number): Promise<Bytes>;
+    openFile(path: StoredPath): Promise<ByteSource>;
+    /** Opens a picked file. Where it can't be read in its place, it is taken in at `spare`. */
+    openPicked(uri: string, spare: StoredPath): Promise<ByteSource>;
     /** Null when there is no such file. */
     fileSize(path: StoredPath): Promise<number | null>;
     /** Empty when there is no such folder. */

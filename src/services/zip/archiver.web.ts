@@ -1,75 +1,70 @@
-import type { Entry } from '@zip.js/zip.js';
-import { childPath, fileName, listFiles, writeInPieces, type StoredPath } from '@/services/files';
-import { blobAt } from '@/services/files/disk.web';
-import type { Archiver, OnProgress } from './types';
+import { configure, Reader, ZipReader, ZipWriter } from '@zip.js/zip.js/lib/zip-core-custom.js';
+import {
+    childPath,
+    fileName,
+    inLanes,
+    listFiles,
+    openFile,
+    writeInPieces,
+    type Append,
+    type ByteSource,
+    type StoredPath,
+} from '@/services/files';
+import { CHUNK_BYTES, type Archiver, type OnProgress } from './types';
 
-const CHUNK_BYTES = 4 * 2 ** 20;
+// Each read and write is a round trip to another process, so they are few, large and overlapped.
+const CHUNKS_AHEAD = 2;
+configure({ useWebWorkers: false, chunkSize: CHUNK_BYTES });
 
-type ZipJs = typeof import('@zip.js/zip.js/lib/zip-core-custom.js');
+const readerOf = ({ size, read }: ByteSource): Reader<null> =>
+    Object.assign(new Reader(null), { size, readUint8Array: read });
 
-async function loadZipJs(): Promise<ZipJs> {
-    const zipJs = await import('@zip.js/zip.js/lib/zip-core-custom.js');
-    zipJs.configure({ useWebWorkers: false, chunkSize: CHUNK_BYTES });
-    return zipJs;
-}
-
-function writeStream(
-    path: StoredPath,
-    fill: (to: WritableStream) => Promise<unknown>,
-): Promise<void> {
-    return writeInPieces(path, async (append) => {
-        await fill(new WritableStream({ write: append }));
-    });
-}
+const streamTo = (append: Append): WritableStream =>
+    new WritableStream({ write: append }, { highWaterMark: CHUNKS_AHEAD });
 
 async function pack(
     entries: readonly { name: string; path: StoredPath }[],
-    zip: StoredPath,
+    append: Append,
     onProgress?: OnProgress,
 ): Promise<void> {
-    const { BlobReader, ZipWriter } = await loadZipJs();
-    await writeStream(zip, async (stream) => {
-        const writer = new ZipWriter(stream, { level: 0 });
-        for (const [index, { name, path }] of entries.entries()) {
-            await writer.add(name, new BlobReader(await blobAt(path)));
-            onProgress?.((index + 1) / entries.length);
-        }
-        await writer.close();
-    });
-}
-
-async function entriesOf(zip: StoredPath): Promise<Entry[]> {
-    const { BlobReader, ZipReader } = await loadZipJs();
-    return new ZipReader(new BlobReader(await blobAt(zip))).getEntries();
+    const writer = new ZipWriter(streamTo(append), { level: 0 });
+    for (const [index, { name, path }] of entries.entries()) {
+        await writer.add(name, readerOf(await openFile(path)));
+        onProgress?.((index + 1) / entries.length);
+    }
+    await writer.close();
 }
 
 export const archiver: Archiver = {
     async zipFolder(folder, zip, onProgress) {
         const names = (await listFiles(folder)).sort();
-        await pack(
-            names.map((name) => ({ name, path: childPath(folder, name) })),
-            zip,
-            onProgress,
-        );
+        const entries = names.map((name) => ({ name, path: childPath(folder, name) }));
+        await writeInPieces(zip, (append) => pack(entries, append, onProgress));
     },
 
-    zipFiles: (files, zip, onProgress) =>
-        pack(
-            files.map((path) => ({ name: fileName(path), path })),
-            zip,
-            onProgress,
-        ),
-
-    async listZip(zip) {
-        const entries = await entriesOf(zip);
-        return entries.map((entry) => ({ name: entry.filename, size: entry.uncompressedSize }));
+    zipFiles(files, append, onProgress) {
+        const entries = files.map((path) => ({ name: fileName(path), path }));
+        return pack(entries, append, onProgress);
     },
 
-    async unzip(zip, folder, onProgress) {
-        const files = (await entriesOf(zip)).filter((entry) => !entry.directory);
-        for (const [index, file] of files.entries()) {
-            await writeStream(childPath(folder, file.filename), (stream) => file.getData(stream));
-            onProgress((index + 1) / files.length);
-        }
+    async openZip(source) {
+        const reader = new ZipReader(readerOf(source));
+        return {
+            async entries() {
+                const entries = await reader.getEntries();
+                return entries.map((entry) => ({
+                    name: entry.filename,
+                    size: entry.uncompressedSize,
+                }));
+            },
+            async unzip(folder, onProgress) {
+                const files = (await reader.getEntries()).filter((entry) => !entry.directory);
+                const unpack = (file: (typeof files)[number]): Promise<void> =>
+                    writeInPieces(childPath(folder, file.filename), async (append) => {
+                        await file.getData(streamTo(append));
+                    });
+                await inLanes(files, unpack, onProgress);
+            },
+        };
     },
 };

@@ -1,4 +1,4 @@
 import { archiver } from './archiver';
 
-export const { listZip, unzip, zipFiles, zipFolder } = archiver;
-export type { ZipEntry } from './types';
+export const { openZip, zipFiles, zipFolder } = archiver;
+export type { OpenZip, ZipEntry } from './types';
