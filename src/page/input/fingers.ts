@@ -57,7 +57,8 @@ export function trackFingers(emit: (intent: Intent) => void): Fingers {
         land(sample, draws) {
             // A pointer that lands twice had its lift go missing.
             if (owns(sample.id)) abandon(Infinity);
-            bounce = null;
+            // Only the latest grab of the view can be restored.
+            if (bounce?.undo === 'restoreView') bounce = null;
             if (view) view.land(sample);
             else if (mark) joinMark(mark, sample);
             else if (draws) mark = beginMark(sample, false, emit);

@@ -154,6 +154,11 @@ describe('fingers', () => {
     });
 });
 
+test('a landing pen takes back a palm that bounced and came down again', () => {
+    const hand = new Hand().draw(PALM, [at(0), at(5)]).press(PALM, [at(9), at(12)]);
+    expect(run(hand.draw(PEN, [at(70)])).marks).toEqual(['ink 70-70']);
+});
+
 describe('a landing pen leaves alone', () => {
     test('what a finger drew a while ago', () => {
         const hand = new Hand().draw(FINGER, [at(0), at(50)]).wait(600);
