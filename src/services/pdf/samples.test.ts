@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { foldText } from '@/services/database/fold';
 import { indexPdfTexts, PdfError } from '.';
 
-const { SAMPLES_DIR } = process.env;
+const SAMPLES_DIR = process.env.SAMPLES_DIR;
 const pathOf = (file) => join(SAMPLES_DIR, 'pdf', file);
 const manifest = SAMPLES_DIR ? JSON.parse(readFileSync(pathOf('manifest.json'), 'utf8')) : [];
 
