@@ -16,6 +16,13 @@ export const inputQuirks: InputQuirks = {
     // A browser scrolls what is merely hidden, to follow the caret.
     clip: { overflow: 'clip' } as unknown as ViewStyle,
     keyLag: 0,
+    holdFocus() {
+        const hold = (event: MouseEvent): void => {
+            if (!(event.target as Element).closest('textarea, input, button')) event.preventDefault();
+        };
+        document.addEventListener('mousedown', hold);
+        return () => document.removeEventListener('mousedown', hold);
+    },
     focusAt(input, offset) {
         areaOf(input).setSelectionRange(offset, offset);
         areaOf(input).focus({ preventScroll: true });

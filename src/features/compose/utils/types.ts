@@ -13,6 +13,8 @@ export interface InputQuirks {
     readonly clip: ViewStyle;
     /** How long after changing the text a key may still be reported, in milliseconds. */
     readonly keyLag: number;
+    /** Stops touches on the page from taking the focus, until the returned function is called. */
+    holdFocus?(): () => void;
     focusAt(input: TextInput, offset: number): void;
     selectionOf(input: TextInput, lastReported: Range): Range;
 }
