@@ -3,7 +3,14 @@ import type { InkToken } from '@/theme/pagePalette';
 import type { PageContent } from '../model/content';
 import type { Change } from '../model/edit';
 import { elementBounds, type ElementOf } from '../model/element';
-import { boundsOfSize, inflate, overlaps, type Bounds, type Point } from '../model/geometry';
+import {
+    boundsOfSize,
+    inflate,
+    overlaps,
+    type Bounds,
+    type Frame,
+    type Point,
+} from '../model/geometry';
 import type { Page } from '../model/page';
 import { shapeOutline } from '../model/shapes';
 import { isListItem } from '../model/textLine';
@@ -42,10 +49,22 @@ function paintShape(canvas: SkCanvas, scene: TypesetScene, shape: ElementOf<'sha
     paintOutline(canvas, outline, width, scene.inkAt(colourToken, outline[0]![0]!));
 }
 
-function borderOf(cell: TextBlock): readonly Point[] {
-    const { x, y } = CELL_PADDING;
-    const frame = { x: cell.x - x, y: cell.y - y, w: cell.width + 2 * x, h: cell.height + 2 * y };
-    return shapeOutline('rectangle', frame)[0]!;
+/** Each cell's left and top edges, then the table's right and bottom, so that none is doubled. */
+function bordersOf({ x, y, w, h }: Frame, cells: readonly TextBlock[]): Point[][] {
+    const corner = (at: Point, across: number, down: number): Point[] => [
+        { x: at.x, y: at.y + down },
+        at,
+        { x: at.x + across, y: at.y },
+    ];
+    const { x: padX, y: padY } = CELL_PADDING;
+    const inner = cells.map((cell) =>
+        corner(
+            { x: cell.x - padX, y: cell.y - padY },
+            cell.width + 2 * padX,
+            cell.height + 2 * padY,
+        ),
+    );
+    return [...inner, corner({ x: x + w, y: y + h }, -w, -h)];
 }
 
 function markerOf({ x, y, height, number }: PlacedLine): TextBlock {
@@ -69,7 +88,7 @@ export function paintTypeset(canvas: SkCanvas, scene: TypesetScene, region: Boun
         const cells = fonts ? placeCells(fonts, element) : [];
         if (element.type === 'table') {
             const colour = scene.inkAt(colourToken, element.frame);
-            paintOutline(canvas, cells.map(borderOf), TABLE_RULE, colour);
+            paintOutline(canvas, bordersOf(element.frame, cells), TABLE_RULE, colour);
         }
         for (const cell of cells) {
             if (!concealed?.has(cellId(element, cell))) write(cell, colourToken);

@@ -28,6 +28,12 @@ export interface Selected {
     readonly cell: (Cell & { readonly offset: number }) | null;
 }
 
+/** Null where the element has no such cell. */
+function endOfCell(element: PageElement, { row, column }: Cell): Selected['cell'] {
+    const text = isWorded(element) ? cellsOf(element)[row]?.[column] : undefined;
+    return text === undefined ? null : { row, column, offset: text.length };
+}
+
 /** The chosen text box, table, photo or shape, and the changes that can be made to it. */
 export class Selection {
     readonly store = createStore<Selected | null>(() => null);
@@ -90,10 +96,12 @@ export class Selection {
         if (!element || !isWorded(element)) return false;
         const columns = columnCount(element);
         const index = cell ? cell.row * columns + cell.column + 1 : 0;
-        const [row, column] = [Math.floor(index / columns), index % columns];
-        const text = cellsOf(element)[row]?.[column];
-        if (text !== undefined) this.select(element, { row, column, offset: text.length });
-        return text !== undefined;
+        const next = endOfCell(element, {
+            row: Math.floor(index / columns),
+            column: index % columns,
+        });
+        if (next) this.select(element, next);
+        return next !== null;
     }
 
     /** Gives the cell this text. False if the element would no longer fit its page. */
@@ -111,7 +119,9 @@ export class Selection {
         const last = { row: cellsOf(element).length - 1, column: columnCount(element) - 1 };
         this.history.endRun();
         const fits = this.reword(changeTable(element, change, cell ?? last, page.width));
-        this.history.endRun();
+        const { element: table, cell: kept } = this.current!;
+        // Selecting it afresh ends the undo step, and gives the cell's input the focus again.
+        this.select(table, kept && endOfCell(table, kept));
         return fits;
     }
 
@@ -151,8 +161,7 @@ export class Selection {
             .contentOf(old.pageId)
             ?.elements.find(({ id }) => id === old.id);
         if (!page || !element) return this.store.setState(null, true);
-        const isThere =
-            cell && isWorded(element) && cell.column in (cellsOf(element)[cell.row] ?? []);
+        const isThere = cell && endOfCell(element, cell);
         this.store.setState({ page, element, cell: isThere ? cell : null }, true);
     }
 }

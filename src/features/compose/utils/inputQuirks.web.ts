@@ -18,7 +18,8 @@ export const inputQuirks: InputQuirks = {
     keyLag: 0,
     holdFocus() {
         const hold = (event: MouseEvent): void => {
-            if (!(event.target as Element).closest('textarea, input, button')) event.preventDefault();
+            if (!(event.target as Element).closest('textarea, input, button'))
+                event.preventDefault();
         };
         document.addEventListener('mousedown', hold);
         return () => document.removeEventListener('mousedown', hold);

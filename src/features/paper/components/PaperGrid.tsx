@@ -6,7 +6,7 @@ import { ensureAllowed, useAllows } from '@/features/pro';
 import { t } from '@/i18n';
 import { PAPER_STYLES, type PaperStyle } from '@/page/model/page';
 import { rulingOf } from '@/page/model/ruling';
-import { useThemeName } from '@/theme';
+import { useColours, useThemeName } from '@/theme';
 import { PAGE_PALETTES } from '@/theme/pagePalette';
 
 /** A small page, in points, so that its ruling can be made out in a thumbnail. */
@@ -14,7 +14,8 @@ const SAMPLE = { width: 192, height: 264 };
 const SCALE = 0.33;
 
 function PaperSample({ style }: { style: PaperStyle }): ReactNode {
-    const { paper, rule } = PAGE_PALETTES[useThemeName()];
+    const { paper } = PAGE_PALETTES[useThemeName()];
+    const { quiet } = useColours();
     const { width, height } = SAMPLE;
     return (
         <Svg
@@ -28,8 +29,9 @@ function PaperSample({ style }: { style: PaperStyle }): ReactNode {
                 <Path
                     key={thickness}
                     d={svgPath(segments)}
-                    stroke={rule}
-                    strokeWidth={thickness / SCALE}
+                    stroke={quiet}
+                    strokeOpacity={0.45}
+                    strokeWidth={thickness * 2.2}
                     strokeLinecap="round"
                 />
             ))}
