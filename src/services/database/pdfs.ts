@@ -1,5 +1,7 @@
+import type { Page } from '@/page/model/page';
 import { read, write } from './connection';
 import { foldText } from './fold';
+import { readPage, type Row } from './pageRows';
 import { insertRows, type Sql } from './sql';
 
 export interface ImportedPdf {
@@ -23,6 +25,19 @@ export function pdfFileOf(pdfId: string): Promise<ImportedPdf | undefined> {
             [pdfId],
         ),
     );
+}
+
+/** The next page of the note that shows a PDF. */
+export async function pdfPageAfter({ noteId, index }: Page): Promise<Page | null> {
+    const row = await read((sql) =>
+        sql.first<Row>(
+            `SELECT * FROM pages WHERE note_id = ? AND page_index > ? AND pdf_id IS NOT NULL
+             ORDER BY page_index LIMIT 1`,
+            [noteId, index],
+        ),
+    );
+    const page = row && readPage(row);
+    return page?.pdfPageRef ? page : null;
 }
 
 /** The pages that some note shows and whose text is not yet stored, newest file first. */

@@ -32,6 +32,10 @@ export class DiskCache {
         private readonly budget: number,
     ) {}
 
+    async has(key: string): Promise<boolean> {
+        return (await this.entries()).has(key);
+    }
+
     async get(key: string): Promise<Bytes | null> {
         const entries = await this.entries();
         const entry = entries.get(key);

@@ -7,7 +7,7 @@ const URGENCIES = ['now', 'soon', 'idle'] as const;
 
 type Answer = Exclude<Reply, { type: 'crashed' }>;
 
-interface JobOptions {
+export interface JobOptions {
     readonly urgency: (typeof URGENCIES)[number];
     readonly signal?: AbortSignal;
 }

@@ -1,5 +1,6 @@
 import { clamp, type Bounds } from '@/page/model/geometry';
-import type { PageCut, PageSize } from './protocol';
+import type { Page } from '@/page/model/page';
+import type { PageCut } from './protocol';
 
 /** The most pixels that a page is drawn at in one piece: A4 at 200 dpi, with a little to spare. */
 const WHOLE_PIXELS = 2048 * 2048;
@@ -16,12 +17,8 @@ const pixelsIn = (points: number, scale: number): number =>
  * The images that cover `region` at exactly `scale` pixels a point, so that print is never
  * resampled: the whole page where that is small enough, or else pieces of a fixed grid.
  */
-export function cutsCovering(
-    page: PageSize,
-    pageNumber: number,
-    region: Bounds,
-    scale: number,
-): PageCut[] {
+export function cutsCovering(page: Page, region: Bounds, scale: number): PageCut[] {
+    const { pageNumber } = page.pdfPageRef!;
     const size = { width: pixelsIn(page.width, scale), height: pixelsIn(page.height, scale) };
     const { width, height } = size;
     if (width * height <= WHOLE_PIXELS && Math.max(width, height) <= WHOLE_SIDE) {

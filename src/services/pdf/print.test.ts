@@ -159,7 +159,7 @@ test('fonts that a file leaves out are drawn with the bundled ones', async () =>
 });
 
 test('a page is drawn once for all its tiles, and not at all if they have scrolled away', async () => {
-    const [first, second, third] = await importPages(await numberedPdf(3));
+    const [first, passed, reached] = await importPages(await numberedPdf(3));
     await printOf(first, 0.5);
     webView.reset();
     const scrolling = new AbortController();
@@ -170,10 +170,10 @@ test('a page is drawn once for all its tiles, and not at all if they have scroll
             signal,
         });
     const tiles = [
-        tile(second, 0, scrolling.signal),
-        tile(second, 256),
-        tile(second, 512),
-        tile(third, 0, scrolling.signal),
+        tile(reached, 0, scrolling.signal),
+        tile(reached, 256),
+        tile(reached, 512),
+        tile(passed, 0, scrolling.signal),
     ];
     scrolling.abort();
     const outcomes = await Promise.allSettled(tiles);
@@ -183,7 +183,19 @@ test('a page is drawn once for all its tiles, and not at all if they have scroll
         'fulfilled',
         'rejected',
     ]);
-    expect(webView.jobs('draw').map((job) => job.pageNumber)).toEqual([2]);
+    expect(webView.jobs('draw').map((job) => job.pageNumber)).toEqual([3]);
+});
+
+test('the page after one on screen is drawn ahead, and a preview starts nothing', async () => {
+    const [first, second] = await importPages(await numberedPdf(3));
+    await printOf(first, 0.25);
+    await printOf(first, 1, { left: 0, top: 0, right: 256, bottom: 256 });
+    const drawn = () => webView.jobs('draw').map((job) => `${job.pageNumber}@${job.size.width}`);
+    while (!drawn().includes('2@595')) await settled();
+    expect(drawn()).not.toContain('2@149');
+
+    expect(numberShown((await printOf(second)).colourAt)).toBe(2);
+    expect(drawn().filter((page) => page === '2@595')).toHaveLength(1);
 });
 
 test('a page that memory has dropped comes from the disk, or is drawn again if that was cleared', async () => {
