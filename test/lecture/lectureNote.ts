@@ -8,7 +8,12 @@ export const NOTE = 'note';
 /** A new phone whose library holds one note. */
 export async function phoneWithNote() {
     storage.wipe();
-    Object.assign(sound, { microphoneAllowed: true, recorder: null, player: null });
+    Object.assign(sound, {
+        microphoneAllowed: true,
+        notificationsAllowed: true,
+        recorder: null,
+        player: null,
+    });
     await freshLibrary();
     await write((sql) =>
         sql.script(`

@@ -4,6 +4,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
+import { findChromium } from '../../scripts/programs';
 import { storage } from './expo-file-system';
 
 /** What a test can see of the printer, and do to it. */
@@ -19,7 +20,7 @@ export async function printToFileAsync({ html, width, height }) {
 
     const printed = path.join(storage.root, 'Caches', 'Print', `${printer.calls}.pdf`);
     fs.mkdirSync(path.dirname(printed), { recursive: true });
-    await promisify(execFile)(process.env.CHROMIUM ?? '/usr/bin/chromium', [
+    await promisify(execFile)(findChromium(), [
         '--headless',
         '--no-sandbox',
         '--disable-background-networking',

@@ -16,7 +16,7 @@ export default {
     tapToHear: 'Tap your writing to hear it.',
     write: 'Keep writing',
     recordings: 'Recordings',
-    recordingName: '{{number}} · {{start}}',
+    recordingName: 'Recording {{number}} · {{start}}',
     delete: 'Delete recording {{number}}',
     deleteTitle: 'Delete recording {{number}}?',
     deleteMessage: 'Your writing stays. The audio can’t be brought back.',

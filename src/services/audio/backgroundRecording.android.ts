@@ -5,6 +5,7 @@ const ANDROID_13 = 33;
 
 /** Android records in the background only under a notification, which needs leave from 13 on. */
 export async function allowBackgroundRecording(): Promise<boolean> {
+    // eslint-disable-next-line no-restricted-properties -- earlier versions refuse the unknown permission
     if (Number(Platform.Version) < ANDROID_13) return true;
     return (await requestNotificationPermissionsAsync()).granted;
 }

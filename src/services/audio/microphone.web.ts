@@ -85,13 +85,11 @@ export const microphone: Microphone = {
         const track = stream.getAudioTracks()[0]!;
         track.onended = onEnd;
         const context = new AudioContext({ sampleRate: OPUS_RATE, latencyHint: 'playback' });
-        try {
-            await tapSamples(context, stream, writer.add);
-            await context.resume();
-        } catch (error) {
+        const source = await tapSamples(context, stream, writer.add).catch((error: unknown) => {
             track.stop();
             throw error;
-        }
+        });
+        await context.resume();
         const startTime = context.currentTime;
 
         return {
@@ -101,6 +99,7 @@ export const microphone: Microphone = {
             resume: () => context.resume(),
             async stop() {
                 track.stop();
+                source.disconnect();
                 await context.close();
                 await writer.close();
             },

@@ -13,20 +13,25 @@ registerProcessor('${NAME}', class extends AudioWorkletProcessor {
     }
 });`;
 
-/** Hears a stream as blocks of mono samples, which queue up while the main thread is busy. */
+/**
+ * Hears a stream as blocks of mono samples, which queue up while the main thread is busy. Keep the
+ * node that it gives: Chromium collects an unreferenced one during a pause, and silence follows.
+ */
 export async function tapSamples(
     context: AudioContext,
     stream: MediaStream,
     onSamples: (samples: Float32Array<ArrayBuffer>) => void,
-): Promise<void> {
-    const source = URL.createObjectURL(new Blob([PROCESSOR], { type: 'text/javascript' }));
-    await context.audioWorklet.addModule(source);
-    URL.revokeObjectURL(source);
+): Promise<AudioNode> {
+    const script = URL.createObjectURL(new Blob([PROCESSOR], { type: 'text/javascript' }));
+    await context.audioWorklet.addModule(script);
+    URL.revokeObjectURL(script);
     const tap = new AudioWorkletNode(context, NAME, {
         numberOfOutputs: 0,
         channelCount: 1,
         channelCountMode: 'explicit',
     });
     tap.port.onmessage = ({ data }) => onSamples(data);
-    context.createMediaStreamSource(stream).connect(tap);
+    const source = context.createMediaStreamSource(stream);
+    source.connect(tap);
+    return source;
 }
