@@ -31,6 +31,8 @@ module.exports = {
         blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
     },
     web: { output: 'single', favicon: './assets/favicon.png' },
+    // The web builds set this to ".", so that they work from any folder of a site.
+    experiments: { baseUrl: process.env.WEB_BASE_URL },
     plugins: [
         [
             'expo-splash-screen',
