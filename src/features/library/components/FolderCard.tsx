@@ -16,6 +16,7 @@ export function FolderRow({ folder, rank, children }: FolderRowProps): ReactNode
     const navigation = useNavigation();
     return (
         <ItemRow
+            item={folder}
             name={folder.name}
             detail={t('library.notes', { count: folder.noteCount })}
             picture={<FolderPicture folder={folder} />}

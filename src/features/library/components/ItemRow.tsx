@@ -2,9 +2,12 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { Block, Glyph, IconButton, Label, Tappable } from '@/components';
+import { TimeTotal } from '@/features/study';
 import { t } from '@/i18n';
+import type { ItemRef } from '@/services/database/place';
 
 interface ItemRowProps {
+    item: ItemRef;
     name: string;
     detail: string;
     picture: ReactNode;
@@ -41,6 +44,7 @@ export function OptionsButton({ name, onPress }: { name: string; onPress(): void
 }
 
 export function ItemRow({
+    item,
     name,
     detail,
     picture,
@@ -67,11 +71,12 @@ export function ItemRow({
                     <Label variant="strong" numberOfLines={2}>
                         {name}
                     </Label>
-                    <Block flexDirection="row" alignItems="center" gap="xs">
+                    <Block flexDirection="row" flexWrap="wrap" alignItems="center" columnGap="s">
                         {favourite && <Glyph icon={Star} colour="quiet" size={13} filled />}
                         <Label variant="detail" flexShrink={1}>
                             {detail}
                         </Label>
+                        <TimeTotal item={item} />
                     </Block>
                 </Block>
             </Tappable>

@@ -39,6 +39,7 @@ export function NoteCard({ note }: { note: Note }): ReactNode {
     return (
         <Tile>
             <ItemRow
+                item={{ kind: 'note', id: note.id }}
                 name={note.title}
                 detail={`${changed} · ${t('library.pages', { count: note.pageCount })}`}
                 picture={preview}

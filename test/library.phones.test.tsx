@@ -1,0 +1,109 @@
+// The whole app, with the phone's files in place of the web's, under each phone's preset.
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+import { useSheets } from '@/components/sheet/sheets';
+import { queryClient } from '@/components/useStored';
+import { mediaPath, fileSize, writeFile } from '@/services/files';
+import App from '../App';
+import { disk, freshLibrary } from './database';
+import { storage } from './standIns/expo-file-system';
+import { excludedFromBackup } from './standIns/react-native-blob-util';
+import { change, rows } from './study/library';
+import { seedLibrary } from './study/seedLibrary';
+
+const SOON = { timeout: 5000 };
+const find = (name) => screen.findByLabelText(name, {}, SOON);
+const shown = (text) => screen.findByText(text, {}, SOON);
+const sheetsClose = () => waitFor(() => expect(useSheets.getState()).toEqual([]), SOON);
+
+async function press(...names) {
+    for (const name of names) {
+        const control = await find(name);
+        await act(async () => void fireEvent.press(control));
+    }
+}
+
+async function giveName(name, submit = 'Create') {
+    fireEvent.changeText(await find('Name'), name);
+    await press(submit);
+}
+
+beforeEach(async () => {
+    storage.wipe();
+    await freshLibrary();
+});
+afterEach(() => {
+    useSheets.setState([], true);
+    queryClient.clear();
+});
+
+test('a student builds a tree, upgrades to nest it, and moves a section', async () => {
+    render(<App />);
+    await press('Library', 'New notebook');
+    await giveName('Biology');
+    await press(/^Biology, /, 'New section');
+    await giveName('Cells');
+    await press(/^Cells, /, 'New section', 'Buy');
+    await giveName('Division');
+    await press('Options for Division', 'Move', 'Move to Biology');
+    await shown('Nothing here yet');
+
+    expect(await rows('SELECT name, depth FROM sections ORDER BY sort_index')).toEqual([
+        { name: 'Cells', depth: 1 },
+        { name: 'Division', depth: 1 },
+    ]);
+    expect([...excludedFromBackup]).toEqual(Platform.OS === 'ios' ? ['/container/Documents'] : []);
+});
+
+test('deleting a notebook by long press gives the count, and removes its files', async () => {
+    await change(`${seedLibrary(2, 1)}
+        INSERT INTO imported_pdfs (id, file_name, page_count, file_path) VALUES ('p', 'a.pdf', 1, 'pdfs/p.pdf');
+        UPDATE pages SET pdf_id = 'p', pdf_page = 1 WHERE id = 'page1'`);
+    await writeFile(mediaPath('pdfs/p.pdf'), new Uint8Array(4));
+    render(<App />);
+    await press('Library');
+    fireEvent(await find(/^Subject 1, /), 'longPress');
+    await press('Delete');
+    await shown(/The 2 notes inside/);
+    expect(await fileSize(mediaPath('pdfs/p.pdf'))).toBe(4);
+
+    await press('Delete');
+    await shown('No notebooks yet');
+    await waitFor(async () => expect(await fileSize(mediaPath('pdfs/p.pdf'))).toBeNull(), SOON);
+    expect(await rows('SELECT id FROM pages')).toEqual([]);
+});
+
+test('a name outlasts a failed save and the back button', async () => {
+    const listening = jest.spyOn(BackHandler, 'addEventListener');
+    const pressBack = () => act(async () => expect(listening.mock.lastCall[1]()).toBe(true));
+    render(<App />);
+    await press('Library', 'New notebook');
+
+    disk.onStatement = (statement) => {
+        if (statement.includes('INSERT')) throw new Error('database or disk is full');
+    };
+    await giveName('History');
+    await shown(/wasn’t saved/);
+    await pressBack();
+    await shown('Discard what you typed?');
+    await pressBack();
+
+    disk.onStatement = () => {};
+    await press('Create');
+    await sheetsClose();
+    expect(await rows('SELECT name FROM notebooks')).toEqual([{ name: 'History' }]);
+});
+
+test('a library that won’t open says so, and is whole on the next try', async () => {
+    await change(seedLibrary(1, 1));
+    disk.onStatement = () => {
+        throw new Error('unable to open database file');
+    };
+    render(<App />);
+    await shown('Your library couldn’t be opened');
+    await shown(/unable to open database file/);
+
+    disk.onStatement = () => {};
+    await press('Try again', 'Library');
+    expect(await find(/^Subject 1, 1 note/)).toBeOnTheScreen();
+});
