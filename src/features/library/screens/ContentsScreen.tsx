@@ -91,7 +91,7 @@ function ContentsGrid({ contents }: { contents: Contents }): ReactNode {
     );
 }
 
-export function ContentsScreen({ route }: StaticScreenProps<Place>): ReactNode {
+export function ContentsScreen({ route }: StaticScreenProps<Readonly<Place>>): ReactNode {
     const query = useContents(route.params);
     const folder = query.data?.folder;
     return (
