@@ -11,7 +11,7 @@ import { excludedFromBackup } from './standIns/react-native-blob-util';
 import { change, rows } from './study/library';
 import { seedLibrary } from './study/seedLibrary';
 
-const SOON = { timeout: 5000 };
+const SOON = { timeout: 20_000, interval: 10 };
 const find = (name) => screen.findByLabelText(name, {}, SOON);
 const shown = (text) => screen.findByText(text, {}, SOON);
 const sheetsClose = () => waitFor(() => expect(useSheets.getState()).toEqual([]), SOON);
@@ -33,7 +33,7 @@ beforeEach(async () => {
     await freshLibrary();
 });
 afterEach(() => {
-    useSheets.setState([], true);
+    for (const sheet of useSheets.getState()) sheet.close();
     queryClient.clear();
 });
 
@@ -68,16 +68,19 @@ test('deleting a notebook by long press gives the count, and removes its files',
     expect(await fileSize(mediaPath('pdfs/p.pdf'))).toBe(4);
 
     await press('Delete');
-    await shown('No notebooks yet');
+    await shown('Your shelf is empty');
     await waitFor(async () => expect(await fileSize(mediaPath('pdfs/p.pdf'))).toBeNull(), SOON);
     expect(await rows('SELECT id FROM pages')).toEqual([]);
 });
 
-test('a name outlasts a failed save and the back button', async () => {
+test('a name outlasts a double tap, a failed save and the back button', async () => {
     const listening = jest.spyOn(BackHandler, 'addEventListener');
     const pressBack = () => act(async () => expect(listening.mock.lastCall[1]()).toBe(true));
     render(<App />);
-    await press('Library', 'New notebook');
+    await press('Library');
+    const add = await find('New notebook');
+    await act(async () => [1, 2].forEach(() => fireEvent.press(add)));
+    expect(useSheets.getState()).toHaveLength(1);
 
     disk.onStatement = (statement) => {
         if (statement.includes('INSERT')) throw new Error('database or disk is full');

@@ -107,7 +107,6 @@ interface SwitchRowProps extends RowText {
 
 export function SwitchRow({ value, onChange, ...text }: SwitchRowProps): ReactNode {
     const colours = useColours();
-    const thumb = value ? colours.onAccent : colours.quiet;
     return (
         <Tappable
             {...ROW}
@@ -122,8 +121,9 @@ export function SwitchRow({ value, onChange, ...text }: SwitchRowProps): ReactNo
                 <Switch
                     value={value}
                     trackColor={{ false: colours.hairline, true: colours.accent }}
-                    thumbColor={thumb}
-                    {...{ activeThumbColor: thumb }}
+                    thumbColor={colours.thumb}
+                    // react-native-web has a second colour, for when it is on.
+                    {...{ activeThumbColor: colours.thumb }}
                 />
             </Block>
         </Tappable>

@@ -49,7 +49,7 @@ function toastCard({ type, text1, isVisible }: ToastConfigParams<unknown>): Reac
             borderWidth={1}
             borderColor={failed ? 'danger' : 'hairline'}
             backgroundColor="card"
-            style={{ boxShadow: '0 4px 16px #00000026' }}
+            style={{ pointerEvents: 'none', boxShadow: '0 4px 16px #00000026' }}
         >
             <Glyph
                 icon={failed ? CircleAlert : CircleCheck}
@@ -65,6 +65,5 @@ function toastCard({ type, text1, isVisible }: ToastConfigParams<unknown>): Reac
 const CARDS: ToastConfig = { success: toastCard, error: toastCard };
 
 export function ToastHost(): ReactNode {
-    // Below the bars, so that a toast never covers Back or a tool.
-    return <Toast config={CARDS} topOffset={useSafeAreaInsets().top + 112} />;
+    return <Toast config={CARDS} topOffset={useSafeAreaInsets().top + 8} />;
 }

@@ -11,6 +11,7 @@ const LIGHT = {
     onAccent: '#FAF6EE',
     danger: '#A61B1B',
     dangerFill: '#F7E0D9',
+    thumb: '#FFFFFF',
     scrim: '#1C191780',
     clear: 'transparent',
 };
@@ -30,6 +31,7 @@ export const INTERFACE_COLOURS: Record<ThemeName, Record<ColourRole, string>> = 
         onAccent: '#0C0A09',
         danger: '#FF9A90',
         dangerFill: '#3A1B18',
+        thumb: '#F5F0E6',
         scrim: '#000000A6',
         clear: 'transparent',
     },

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, Pressable, StyleSheet, useWindowDimensions } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/i18n';
 import { TOUCH_SIZE, useColours } from '@/theme';
@@ -33,9 +33,7 @@ function SheetLayer({ sheet, uppermost }: { sheet: Sheet; uppermost: boolean }):
     );
 
     const dismiss = useCallback((): void => {
-        if (!dismissable) return;
-        Keyboard.dismiss();
-        (interceptor ?? sheet.close)();
+        if (dismissable) (interceptor ?? sheet.close)();
     }, [dismissable, interceptor, sheet]);
     useEffect(() => (uppermost ? onBackKey(dismiss) : undefined), [uppermost, dismiss]);
 
@@ -55,6 +53,9 @@ function SheetLayer({ sheet, uppermost }: { sheet: Sheet; uppermost: boolean }):
                 animationConfigs={SLIDE}
                 enablePanDownToClose={dismissable && !interceptor}
                 enableContentPanningGesture={false}
+                // Over-drag pads the sheet, and a browser scrolls to that padding on focus.
+                enableOverDrag={false}
+                overDragResistanceFactor={0}
                 keyboardBlurBehavior="restore"
                 handleComponent={Handle}
                 backgroundComponent={null}

@@ -1,4 +1,5 @@
 import { createContext, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 export interface SheetOptions {
@@ -34,6 +35,8 @@ export function openSheet(options: SheetOptions): () => void {
         useSheets.setState((open) => open.filter((other) => other !== sheet), true);
         options.onClose?.();
     }
+    // The keyboard of a field below would cover the sheet.
+    Keyboard.dismiss();
     useSheets.setState((open) => [...open, sheet], true);
     return close;
 }

@@ -1,5 +1,6 @@
 export default {
     title: 'Library',
+    notebooks_zero: 'No notebooks',
     notebooks_one: '{{count}} notebook',
     notebooks_other: '{{count}} notebooks',
     notes_zero: 'No notes',
@@ -7,7 +8,7 @@ export default {
     notes_other: '{{count}} notes',
     pages_one: '{{count}} page',
     pages_other: '{{count}} pages',
-    emptyTitle: 'No notebooks yet',
+    emptyTitle: 'Your shelf is empty',
     emptyMessage: 'Tap + to start one for each subject.',
     emptyFolderTitle: 'Nothing here yet',
     emptyFolderMessage: 'Tap + to write a note, or import slides to write on.',

@@ -76,8 +76,7 @@ export function openNotebookSheet({ id, name, colour }: Notebook): Promise<void>
     });
 }
 
-/** Asks for a new notebook's name, or offers Pro at the limit. Resolves with whether one was made. */
-export async function startNewNotebook(): Promise<boolean> {
+async function askForNotebook(): Promise<boolean> {
     const existing = await readNotebooks().catch(() => showFailure(t('common.notLoaded')));
     if (!existing || !(await ensureAllowed({ kind: 'notebooks', count: existing.length + 1 })))
         return false;
@@ -91,4 +90,15 @@ export async function startNewNotebook(): Promise<boolean> {
         },
     });
     return created;
+}
+
+let asking: Promise<boolean> | undefined;
+
+/**
+ * Asks for a new notebook's name, or offers Pro at the limit, and resolves with whether one was
+ * made. A double tap shares one sheet, since two could each pass the limit.
+ */
+export function startNewNotebook(): Promise<boolean> {
+    asking ??= askForNotebook().finally(() => (asking = undefined));
+    return asking;
 }

@@ -60,7 +60,11 @@ function Shelf({ outline }: { outline: readonly Folder[] }): ReactNode {
 export function LibraryTab(): ReactNode {
     const query = useStored(['outline'], readOutline);
     return (
-        <TabFrame title={t('library.title')} subtitle={summaryOf(query.data ?? [])} scroll={false}>
+        <TabFrame
+            title={t('library.title')}
+            subtitle={query.data ? summaryOf(query.data) : t('common.loading')}
+            scroll={false}
+        >
             <Loaded query={query}>{(outline) => <Shelf outline={outline} />}</Loaded>
         </TabFrame>
     );
