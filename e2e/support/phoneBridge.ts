@@ -97,8 +97,10 @@ export function phoneRasteriser(browser, address, files) {
     };
     const rasteriser = new Rasteriser(startLink, {
         sizeOf: async (path) => files[path].length,
-        read: async (path, start, length) =>
-            new Uint8Array(files[path].subarray(start, start + length)),
+        read: async (path, ranges) =>
+            ranges.map(
+                ({ start, length }) => new Uint8Array(files[path].subarray(start, start + length)),
+            ),
         font: async (font) => new Uint8Array(readFileSync(new URL(FONT_URLS[font]))),
     });
     const run = (path, job) => rasteriser.run(path, job, { urgency: 'now' });

@@ -8,7 +8,7 @@ const MESSAGE_BYTES = 512 * 1024;
 export interface Sources {
     /** Null when there is no such file. */
     sizeOf(path: string): Promise<number | null>;
-    read(path: string, start: number, length: number): Promise<Uint8Array>;
+    read(path: string, ranges: readonly ByteRange[]): Promise<Uint8Array[]>;
     font(font: FallbackFont): Promise<Uint8Array>;
 }
 
@@ -38,13 +38,10 @@ export async function supply(
     send: (request: Request) => Promise<unknown>,
 ): Promise<void> {
     for (const ranges of inMessages(needs.ranges)) {
-        const pieces = await Promise.all(
-            ranges.map(async ({ start, length }) => {
-                const bytes = await sources.read(path, start, length);
-                if (bytes.length < length) throw new PdfError('missing');
-                return { start, bytes };
-            }),
-        );
+        const parts = await sources.read(path, ranges);
+        if (parts.some((bytes, i) => bytes.length < ranges[i]!.length))
+            throw new PdfError('missing');
+        const pieces = parts.map((bytes, i) => ({ start: ranges[i]!.start, bytes }));
         await send({ type: 'pieces', path, pieces });
     }
     for (const font of needs.fonts) {

@@ -25,7 +25,10 @@ export function OriginalPage({ filePath, pageNumber }: OriginalPageProps): React
                 setDrawn({ uri: URL.createObjectURL(new Blob([image as BlobPart])) }),
             ({ message }: Error) => leaving.signal.aborted || setDrawn({ cause: message }),
         );
-        return () => leaving.abort();
+        return () => {
+            leaving.abort();
+            setDrawn({});
+        };
     }, [filePath, pageNumber, width, height]);
 
     const { uri, cause } = drawn;
