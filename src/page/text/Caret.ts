@@ -35,8 +35,10 @@ export class Caret {
         private readonly source: FontSource,
     ) {}
 
+    /** Null too while its page is scrolled so far away that it has been unloaded. */
     get place(): CaretPlace | null {
-        return this.store.getState();
+        const place = this.store.getState();
+        return place && this.document.contentOf(place.page.id) ? place : null;
     }
 
     hide(): void {

@@ -153,6 +153,18 @@ describe('across pages', () => {
         expect(await textByPage(document)).toEqual([items(ROWS)]);
     });
 
+    test('keys change nothing while the caret’s page is unloaded', async () => {
+        const first = await begin();
+        await first.insert('one\ntwo');
+        const document = await first.reopen();
+        const { typist } = await startTyping(document);
+        document.keepOnly(new Set());
+        typist.type('unseen');
+        expect(await textByPage(document)).toEqual([['one', 'two']]);
+        typist.type('one!');
+        expect(await textByPage(document)).toEqual([['one!', 'two']]);
+    });
+
     test('text begun on a fresh page stays there', async () => {
         const { document, caret, insert } = await begin([
             paperFormat('blank'),
