@@ -5,6 +5,7 @@ import { useColours } from '@/theme';
 import { Block } from './Block';
 import { Glyph, type Icon } from './Glyph';
 import { Label } from './Label';
+import { Panel } from './Panel';
 import { Tappable } from './Tappable';
 
 interface RowText {
@@ -38,15 +39,7 @@ export function RowGroup({
                     {caption}
                 </Label>
             ) : null}
-            <Block
-                backgroundColor="card"
-                borderRadius="l"
-                borderWidth={1}
-                borderColor="hairline"
-                overflow="hidden"
-            >
-                {children}
-            </Block>
+            <Panel>{children}</Panel>
         </Block>
     );
 }

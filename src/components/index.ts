@@ -7,6 +7,7 @@ export { Glyph, type Icon } from './Glyph';
 export { IconButton } from './IconButton';
 export { Label } from './Label';
 export { Loaded, Notice, Spinner } from './Notice';
+export { Panel } from './Panel';
 export { ProgressBar } from './ProgressBar';
 export { RowGroup, SwitchRow, ValueRow } from './Rows';
 export { askToConfirm } from './sheet/askToConfirm';

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { Panel } from '@/components';
 import { t } from '@/i18n';
 import { isNotebook, type Folder } from '@/services/database/folder';
 import { openFolderMenu, type Rank } from '../utils/menus';
 import { FolderPicture } from './FolderPicture';
-import { ItemRow, Tile } from './ItemRow';
+import { ItemRow } from './ItemRow';
 
 interface FolderRowProps {
     folder: Folder;
@@ -31,8 +32,8 @@ export function FolderRow({ folder, rank, children }: FolderRowProps): ReactNode
 
 export function NotebookCard({ notebook }: { notebook: Folder }): ReactNode {
     return (
-        <Tile>
+        <Panel>
             <FolderRow folder={notebook} />
-        </Tile>
+        </Panel>
     );
 }

@@ -18,20 +18,6 @@ interface ItemRowProps {
     onMenu(): void;
 }
 
-export function Tile({ children }: { children: ReactNode }): ReactNode {
-    return (
-        <Block
-            backgroundColor="card"
-            borderRadius="l"
-            borderWidth={1}
-            borderColor="hairline"
-            overflow="hidden"
-        >
-            {children}
-        </Block>
-    );
-}
-
 export function OptionsButton({ name, onPress }: { name: string; onPress(): void }): ReactNode {
     return (
         <IconButton

@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useMemo, type ReactNode } from 'react';
-import { Block, Label, Loaded, Notice, StackFrame } from '@/components';
+import { Block, Label, Loaded, Notice, Panel, StackFrame } from '@/components';
 import { t } from '@/i18n';
 import type { Folder } from '@/services/database/folder';
 import { sortNotes, type NoteOrder } from '@/services/database/noteOrder';
@@ -12,7 +12,7 @@ import { TOUCH_SIZE } from '@/theme';
 import { CardGrid } from '../components/CardGrid';
 import { ContentsHead } from '../components/ContentsHead';
 import { FolderRow } from '../components/FolderCard';
-import { OptionsButton, Tile } from '../components/ItemRow';
+import { OptionsButton } from '../components/ItemRow';
 import { NoteCard } from '../components/NoteCard';
 import { noteOrder, SortButton } from '../components/SortButton';
 import { useContents } from '../hooks/useContents';
@@ -45,9 +45,9 @@ function cardOf(entry: Entry): ReactNode {
             return <NoteCard note={entry.note} />;
         case 'section':
             return (
-                <Tile>
+                <Panel>
                     <FolderRow folder={entry.folder} />
-                </Tile>
+                </Panel>
             );
         case 'caption':
             return (

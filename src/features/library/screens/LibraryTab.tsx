@@ -1,12 +1,11 @@
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import type { ReactNode } from 'react';
-import { Block, Loaded, Notice, TabFrame, useStored } from '@/components';
+import { Block, Loaded, Notice, Panel, TabFrame, useStored } from '@/components';
 import { t } from '@/i18n';
 import { isNotebook, type Folder } from '@/services/database/folder';
 import { readOutline } from '@/services/database/tree';
 import { CardGrid } from '../components/CardGrid';
 import { FolderRow } from '../components/FolderCard';
-import { Tile } from '../components/ItemRow';
 import { startNewNotebook } from '../components/NotebookSheet';
 import { ExpandButton, indentOf } from '../components/Twigs';
 import { useExpanded } from '../hooks/useExpanded';
@@ -27,7 +26,7 @@ function Shelf({ outline }: { outline: readonly Folder[] }): ReactNode {
             items={notebooks}
             keyOf={(twigs) => twigs[0]!.folder.id}
             card={(twigs, index) => (
-                <Tile>
+                <Panel>
                     {twigs.map((twig, line) => (
                         <Block
                             key={twig.folder.id}
@@ -43,7 +42,7 @@ function Shelf({ outline }: { outline: readonly Folder[] }): ReactNode {
                             </FolderRow>
                         </Block>
                     ))}
-                </Tile>
+                </Panel>
             )}
             empty={
                 <Notice
