@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { Block, Label, Tappable } from '@/components';
-import { PagePreview } from '@/components/PagePreview';
-import { NoteCard } from '@/features/library';
+import { Label, Tappable } from '@/components';
+import { NoteCard, NotePicture } from '@/features/library';
 import { t } from '@/i18n';
 import type { Note } from '@/services/database/notes';
-import { coverColour } from '@/theme';
 import { Shelf } from './Shelf';
 
 const PREVIEW = { width: 96, height: 96 };
@@ -20,22 +18,7 @@ function RecentTile({ note }: { note: Note }): ReactNode {
             width={PREVIEW.width}
             onPress={() => navigation.navigate('Editor', { noteId: note.id })}
         >
-            <Block
-                {...PREVIEW}
-                borderRadius="m"
-                borderWidth={1}
-                borderColor="hairline"
-                backgroundColor="card"
-                overflow="hidden"
-            >
-                {note.firstPageId && <PagePreview pageId={note.firstPageId} {...PREVIEW} />}
-                <Block
-                    position="absolute"
-                    width={3}
-                    height="100%"
-                    style={{ backgroundColor: coverColour(note.colour) }}
-                />
-            </Block>
+            <NotePicture note={note} {...PREVIEW} />
             <Label variant="detailStrong" numberOfLines={2}>
                 {note.title}
             </Label>
