@@ -19,7 +19,7 @@ export async function importPdf(page, file, confirm = 'Import') {
     await expect(page.getByTestId('page-canvas')).toBeVisible();
 }
 
-export const canvasPicture = async (page) =>
+const canvasPicture = async (page) =>
     PNG.sync.read(await page.getByTestId('page-canvas').screenshot());
 
 /** Where the uppermost white A4 page lies in the drawing area, as a map from points to pixels. */

@@ -44,13 +44,11 @@ export function embedEnginePage() {
 }
 
 /** What @expo/dom-webview gives its page. */
-function installBridge() {
-    const initialProps = { names: ['exchange'], props: {} };
-    window.ReactNativeWebView = {
-        postMessage: (text) => window.toApp(text),
-        injectedObjectJson: () => JSON.stringify({ EXPO_DOM_HOST_OS: 'android', initialProps }),
-    };
-}
+const BRIDGE_SCRIPT = `window.ReactNativeWebView = {
+    postMessage: (text) => toApp(text),
+    injectedObjectJson: () =>
+        JSON.stringify({ EXPO_DOM_HOST_OS: 'android', initialProps: { names: ['exchange'], props: {} } }),
+}`;
 
 /** A rasteriser for `files`, which are buffers by path, and a record of its web views' traffic. */
 export function phoneRasteriser(browser, address, files) {
@@ -85,7 +83,7 @@ export function phoneRasteriser(browser, address, files) {
             // As with injectJavaScript, a script for a view that has gone is lost.
             await view.evaluate(script).catch(() => undefined);
         });
-        await view.addInitScript(installBridge);
+        await view.addInitScript(BRIDGE_SCRIPT);
         await view.goto(address);
         return view;
     }
@@ -96,11 +94,11 @@ export function phoneRasteriser(browser, address, files) {
         return link;
     };
     const rasteriser = new Rasteriser(startLink, {
-        sizeOf: async (path) => files[path].length,
-        read: async (path, ranges) =>
-            ranges.map(
-                ({ start, length }) => new Uint8Array(files[path].subarray(start, start + length)),
-            ),
+        open: async (path) => ({
+            size: files[path].length,
+            read: async (start, length) =>
+                new Uint8Array(files[path].subarray(start, start + length)),
+        }),
         font: async (font) => new Uint8Array(readFileSync(new URL(FONT_URLS[font]))),
     });
     const run = (path, job) => rasteriser.run(path, job, { urgency: 'now' });

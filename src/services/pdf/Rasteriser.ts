@@ -1,6 +1,6 @@
 import { Cancelled, isFault, PdfError } from './PdfError';
 import type { Job, JobKind, Jobs, Link, Reply, Request } from './protocol';
-import { supply, type Sources } from './supplies';
+import { sendFont, sendRanges, type Sources } from './supplies';
 import { watched } from './watchdog';
 
 const URGENCIES = ['now', 'soon', 'idle'] as const;
@@ -67,14 +67,17 @@ export class Rasteriser {
 
     private async converse(path: string, job: Job, signal?: AbortSignal): Promise<unknown> {
         if (signal?.aborted) throw new Cancelled();
-        const size = await this.sources.sizeOf(path);
-        if (size === null) throw new PdfError('missing');
+        const file = await this.sources.open(path);
+        if (!file) throw new PdfError('missing');
         const link = await this.runningLink();
+        const send = (request: Request): Promise<Answer> => this.send(link, request, signal);
         while (!signal?.aborted) {
-            const reply = await this.send(link, { type: 'job', path, size, job }, signal);
+            const reply = await send({ type: 'job', path, size: file.size, job });
             if (reply.type === 'done') return reply.output;
             if (reply.type === 'refused') throw new PdfError(reply.refusal);
-            await supply(this.sources, path, reply, (request) => this.send(link, request));
+            await sendRanges(file, path, reply.ranges, send);
+            for (const font of reply.fonts)
+                await sendFont(font, await this.sources.font(font), send);
         }
         throw new Cancelled();
     }

@@ -1,5 +1,6 @@
+import type { ByteSource } from '@/services/files';
 import { PdfError } from './PdfError';
-import type { ByteRange, FallbackFont, Request } from './protocol';
+import type { ByteRange, FallbackFont, Piece, Request } from './protocol';
 
 /** The most that one message carries, so that the bridge never holds a thread for long. */
 const MESSAGE_BYTES = 512 * 1024;
@@ -7,8 +8,7 @@ const MESSAGE_BYTES = 512 * 1024;
 /** Where the engine's bytes come from. */
 export interface Sources {
     /** Null when there is no such file. */
-    sizeOf(path: string): Promise<number | null>;
-    read(path: string, ranges: readonly ByteRange[]): Promise<Uint8Array[]>;
+    open(path: string): Promise<ByteSource | null>;
     font(font: FallbackFont): Promise<Uint8Array>;
 }
 
@@ -30,25 +30,28 @@ function inMessages(ranges: readonly ByteRange[]): ByteRange[][] {
     return messages;
 }
 
-/** Sends the engine what it said it needs, reading each message only when it is next. */
-export async function supply(
-    sources: Sources,
+type Send = (request: Request) => Promise<unknown>;
+
+/** Reads each message only when it is next. */
+export async function sendRanges(
+    file: ByteSource,
     path: string,
-    needs: { ranges: readonly ByteRange[]; fonts: readonly FallbackFont[] },
-    send: (request: Request) => Promise<unknown>,
+    ranges: readonly ByteRange[],
+    send: Send,
 ): Promise<void> {
-    for (const ranges of inMessages(needs.ranges)) {
-        const parts = await sources.read(path, ranges);
-        if (parts.some((bytes, i) => bytes.length < ranges[i]!.length))
-            throw new PdfError('missing');
-        const pieces = parts.map((bytes, i) => ({ start: ranges[i]!.start, bytes }));
-        await send({ type: 'pieces', path, pieces });
+    const readPiece = async ({ start, length }: ByteRange): Promise<Piece> => {
+        const bytes = await file.read(start, length);
+        if (bytes.length < length) throw new PdfError('missing');
+        return { start, bytes };
+    };
+    for (const message of inMessages(ranges)) {
+        await send({ type: 'pieces', path, pieces: await Promise.all(message.map(readPiece)) });
     }
-    for (const font of needs.fonts) {
-        const file = await sources.font(font);
-        for (let start = 0; start < file.length; start += MESSAGE_BYTES) {
-            const piece = { start, bytes: file.slice(start, start + MESSAGE_BYTES) };
-            await send({ type: 'font', font, size: file.length, piece });
-        }
+}
+
+export async function sendFont(font: FallbackFont, file: Uint8Array, send: Send): Promise<void> {
+    for (let start = 0; start < file.length; start += MESSAGE_BYTES) {
+        const piece = { start, bytes: file.slice(start, start + MESSAGE_BYTES) };
+        await send({ type: 'font', font, size: file.length, piece });
     }
 }
