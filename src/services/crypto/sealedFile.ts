@@ -25,7 +25,7 @@ const SEAL_BYTES = NONCE_BYTES + TAG_BYTES;
 const SEALED_SEGMENT_BYTES = SEGMENT_BYTES + SEAL_BYTES;
 const BODY_AT = HEADER_BYTES + SEAL_BYTES;
 
-// Enough for several files to be unpacked at once, with no segment opened twice.
+// Enough for several files to be unpacked at once without opening segments again.
 const SEGMENTS_KEPT = 6;
 
 export class BrokenSealError extends Error {}
@@ -39,7 +39,8 @@ interface Segment {
 const HEADER_SEGMENT: Segment = { index: 0, isLast: false };
 
 interface Sealer {
-    seal(segment: Segment, plain: Bytes): Promise<Bytes>;
+    /** Gives the segment in parts, since joining them would copy every byte again. */
+    seal(segment: Segment, plain: Bytes): Promise<Bytes[]>;
     open(segment: Segment, sealed: Bytes): Promise<Bytes>;
 }
 
@@ -56,7 +57,7 @@ async function sealerFor(header: Bytes): Promise<Sealer> {
         async seal(segment, plain) {
             const nonce = getRandomBytes(NONCE_BYTES) as Bytes;
             const params = { key, nonce, context: contextOf(segment) };
-            return joinBytes([nonce, await aesGcm.encrypt(params, plain)]);
+            return [nonce, await aesGcm.encrypt(params, plain)];
         },
         async open(segment, sealed) {
             if (sealed.length < SEAL_BYTES) throw new BrokenSealError('The file is cut short');
@@ -81,12 +82,15 @@ export async function writeSealed(
         const plain = new Uint8Array(SEGMENT_BYTES);
         let filled = 0;
         let index = 0;
-        let unwritten = joinBytes([header, await seal(HEADER_SEGMENT, new Uint8Array())]);
+        let unwritten = [header, ...(await seal(HEADER_SEGMENT, new Uint8Array()))];
+        const flush = async (): Promise<void> => {
+            for (const part of unwritten) await write(part);
+        };
 
         // Each segment is sealed while the one before it is being written.
         const endSegment = async (isLast: boolean): Promise<void> => {
             const sealing = seal({ index: ++index, isLast }, plain.subarray(0, filled));
-            [unwritten] = await Promise.all([sealing, write(unwritten)]);
+            [unwritten] = await Promise.all([sealing, flush()]);
             filled = 0;
         };
 
@@ -100,7 +104,7 @@ export async function writeSealed(
             }
         });
         await endSegment(true);
-        await write(unwritten);
+        await flush();
     });
 }
 

@@ -28,8 +28,9 @@ async function pack(
     onProgress?: OnProgress,
 ): Promise<void> {
     const writer = new ZipWriter(streamTo(append), { level: 0 });
-    for (const [index, { name, path }] of entries.entries()) {
-        await writer.add(name, readerOf(await openFile(path)));
+    const sources = await Promise.all(entries.map(({ path }) => openFile(path)));
+    for (const [index, { name }] of entries.entries()) {
+        await writer.add(name, readerOf(sources[index]!));
         onProgress?.((index + 1) / entries.length);
     }
     await writer.close();
@@ -48,7 +49,8 @@ export const archiver: Archiver = {
     },
 
     async openZip(source) {
-        const reader = new ZipReader(readerOf(source));
+        // Other writers repeat an entry's flags loosely in its own header. The directory decides.
+        const reader = new ZipReader(readerOf(source), { checkLocalDirectory: false });
         return {
             async entries() {
                 const entries = await reader.getEntries();
