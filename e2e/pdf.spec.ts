@@ -131,10 +131,7 @@ test('check 3: a 14-page PDF gives a free user 10 writable pages', async ({ page
     await test.step('Search finds a word of the slides, and opens its page', async () => {
         await backToTabs(page);
         await openTab(page, 'Search');
-        await page
-            .getByRole('searchbox', { name: 'Search notes' })
-            .or(page.getByRole('textbox', { name: 'Search notes' }))
-            .fill('topic7x');
+        await page.getByRole('textbox', { name: 'Search notes' }).fill('topic7x');
         await page.getByRole('button', { name: /^Cell biology/ }).click();
         await expect(page.getByTestId('page-number')).toHaveText('7 / 10');
     });
