@@ -8,7 +8,9 @@ import { JPEG_QUALITY, SHEET, type PrintBatch } from './types';
 export function startBatch(): PrintBatch {
     const jpegs: string[] = [];
     return {
-        add: (image) => jpegs.push(image.encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY)),
+        async add(image) {
+            jpegs.push(image.encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY));
+        },
         print: () =>
             withTempFolder(async (folder) => {
                 const { uri } = await printToFileAsync({ html: sheetsHtml(jpegs), ...SHEET });

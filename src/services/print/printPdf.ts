@@ -27,11 +27,7 @@ export function printPdf<Page extends PageSize>(
             const batch = startBatch();
             for (const page of batchPages) {
                 const image = await draw(page);
-                try {
-                    batch.add(image);
-                } finally {
-                    image.dispose();
-                }
+                await batch.add(image).finally(() => image.dispose());
             }
             await pdf.add(await batch.print(), batchPages);
         }

@@ -21,7 +21,7 @@ export const JPEG_QUALITY = 80;
 
 /** What each platform provides: a few images, made into a PDF of one sheet each. */
 export interface PrintBatch {
-    /** Has done with `image` when it returns. */
-    add(image: SkImage): void;
+    /** Has done with `image` when it resolves. */
+    add(image: SkImage): Promise<void>;
     print(): Promise<PDFDocument>;
 }
