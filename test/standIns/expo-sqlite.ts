@@ -29,6 +29,7 @@ export async function openDatabaseAsync(name) {
     };
 
     return {
+        databasePath: `/${file.filename}`,
         getAllAsync: query,
         runAsync: query,
         execAsync: async (script) => {
@@ -37,4 +38,10 @@ export async function openDatabaseAsync(name) {
         },
         closeAsync: async () => {},
     };
+}
+
+export async function deleteDatabaseAsync(name) {
+    if (!disk.files.has(name)) throw new Error(`No database ${name}`);
+    disk.files.get(name).close();
+    disk.files.delete(name);
 }

@@ -76,6 +76,11 @@ export class NoteDocument {
         }
     }
 
+    /** Keeps a loaded page from being freed, as for one that has the caret. */
+    pin(pageId: string): void {
+        this.edited.add(pageId);
+    }
+
     /** Hears every change as it shows. An empty edit means that only the history changed. */
     readonly subscribe = (listener: (edit: Edit) => void): (() => void) => {
         this.listeners.add(listener);

@@ -42,6 +42,17 @@ export function applyToList<T extends { id: string }>(
     return result;
 }
 
+/** Content from lists in any order. */
+export function sortContent({ strokes, elements, lines }: PageContent): PageContent {
+    const sorted = <T extends { id: string }>(list: readonly T[], rank: (item: T) => number): T[] =>
+        list.slice().sort((a, b) => rank(a) - rank(b) || (a.id < b.id ? -1 : 1));
+    return {
+        strokes: sorted(strokes, (stroke) => stroke.order),
+        elements: sorted(elements, (element) => element.z),
+        lines: sorted(lines, (line) => line.order),
+    };
+}
+
 export function applyToContent(content: PageContent, changes: readonly Change[]): PageContent {
     const strokes = changes.filter((change) => change.kind === 'stroke');
     const elements = changes.filter((change) => change.kind === 'element');

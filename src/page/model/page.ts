@@ -43,3 +43,7 @@ export function paperFormat(paperStyle: PaperStyle): PageFormat {
 export function createPage(noteId: string, index: number, format: PageFormat): Page {
     return { ...format, id: newId(), noteId, index };
 }
+
+export function byIndex(a: Page, b: Page): number {
+    return a.index - b.index || (a.id < b.id ? -1 : 1);
+}

@@ -11,7 +11,7 @@ let connection: Sql | undefined;
 let queue: Promise<unknown> = Promise.resolve();
 const writeListeners = new Set<() => void>();
 
-function wrap(database: SQLiteDatabase): Sql {
+export function wrap(database: SQLiteDatabase): Sql {
     const all: Sql['all'] = (statement, params = []) =>
         database.getAllAsync(statement, [...params]);
     return {

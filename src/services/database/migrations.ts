@@ -15,11 +15,11 @@ export const LIBRARY_FORMAT = MIGRATIONS.length;
 
 export class LibraryTooNewError extends Error {}
 
-export async function migrate(sql: Sql): Promise<void> {
+export async function migrate(sql: Sql, target = LIBRARY_FORMAT): Promise<void> {
     const row = await sql.first<{ user_version: number }>('PRAGMA user_version');
     const format = row!.user_version;
     if (format > LIBRARY_FORMAT) throw new LibraryTooNewError(`The library has format ${format}`);
-    if (format === LIBRARY_FORMAT) return;
-    for (const script of MIGRATIONS.slice(format).flat()) await sql.script(script);
-    await sql.script(`PRAGMA user_version = ${LIBRARY_FORMAT}`);
+    if (format >= target) return;
+    for (const script of MIGRATIONS.slice(format, target).flat()) await sql.script(script);
+    await sql.script(`PRAGMA user_version = ${target}`);
 }

@@ -143,6 +143,7 @@ export function lineRow(line: TextLine): Row {
         folded: foldText(line.text),
         style: line.style,
         align: line.align,
+        list_start: line.listStart ?? null,
         colour_token: line.colourToken,
     };
 }
@@ -153,6 +154,7 @@ const LineRow = v.object({
     text: v.string(),
     style: v.picklist(LINE_STYLES),
     align: v.picklist(LINE_ALIGNMENTS),
+    list_start: v.nullable(finite),
     colour_token: v.picklist(INK_TOKENS),
 });
 
@@ -160,5 +162,5 @@ export function readLine(stored: Row, pageId: string): TextLine | null {
     const { success, output: row } = v.safeParse(LineRow, stored);
     if (!success) return null;
     const { id, text, style, align, line_order: order, colour_token: colourToken } = row;
-    return { id, pageId, order, text, style, align, colourToken };
+    return { id, pageId, order, text, style, align, colourToken, listStart: row.list_start ?? undefined };
 }

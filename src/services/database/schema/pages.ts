@@ -51,6 +51,7 @@ CREATE TABLE text_lines (
     folded TEXT NOT NULL,
     style TEXT NOT NULL,
     align TEXT NOT NULL,
+    list_start INTEGER,
     colour_token TEXT NOT NULL
 );
 CREATE INDEX text_lines_by_page ON text_lines (page_id);`;

@@ -1,0 +1,118 @@
+import { ClipOp, Skia, type SkCanvas } from '@shopify/react-native-skia';
+import type { InkToken } from '@/theme/pagePalette';
+import { inflate, overlaps, rectOf, type Point } from '../model/geometry';
+import { STRIDE } from '../model/points';
+import type { Stroke } from '../model/stroke';
+import { textOf } from '../text/fonts';
+import { layerColour, toneAt } from './marks';
+import { paintRuling } from './paper';
+import type { PageAssets, Patch, PictureRequest } from './pictures';
+import { makePolygon } from './skia';
+import { strokeOutline } from './strokeOutline';
+import { paintPatch, photosOf, type Subject, type Survey } from './survey';
+import { paintTypeset } from './typeset';
+
+/** Bottom to top. Highlights come before ink, so they can never cover it. */
+export const LAYERS = ['ground', 'highlights', 'ink'] as const;
+export type Layer = (typeof LAYERS)[number];
+
+export interface Scene extends Subject, Survey {
+    readonly concealed?: ReadonlySet<string>;
+}
+
+/** Paints in page points. It yields wherever it can be paused. */
+export type Painting = (canvas: SkCanvas) => Generator<void>;
+
+const STROKES_PER_STEP = 16;
+const PIXEL_ROWS_PER_STEP = 64;
+
+function* paintStrokes(canvas: SkCanvas, scene: Scene, strokes: readonly Stroke[], scale: number): Generator<void> {
+    const paint = Skia.Paint();
+    paint.setAntiAlias(true);
+    let loaded = '';
+    try {
+        for (let i = 0; i < strokes.length; i++) {
+            const stroke = strokes[i]!;
+            const { points } = stroke;
+            const tone = toneAt(scene.tones, { x: points[0]!, y: points[1]! });
+            if (loaded !== tone + stroke.colourToken) paint.setColor(layerColour(scene.look.palette, stroke, tone));
+            loaded = tone + stroke.colourToken;
+            const polygon = makePolygon(strokeOutline(stroke, points, scale, 0, points.length / STRIDE));
+            polygon.fill(canvas, paint);
+            polygon.dispose();
+            if (i % STROKES_PER_STEP === STROKES_PER_STEP - 1) yield;
+        }
+    } finally {
+        paint.dispose();
+    }
+}
+
+function* paintPrint(canvas: SkCanvas, scene: Scene, print: readonly Patch[], { region, scale }: PictureRequest): Generator<void> {
+    const paint = Skia.Paint();
+    const filter = scene.printMatrix && Skia.ColorFilter.MakeMatrix(scene.printMatrix);
+    paint.setColorFilter(filter);
+    try {
+        const band = PIXEL_ROWS_PER_STEP / scale;
+        for (let top = region.top; top < region.bottom; top += band) {
+            canvas.save();
+            canvas.clipRect(rectOf({ ...region, top, bottom: top + band }), ClipOp.Intersect, false);
+            for (const patch of print) paintPatch(canvas, patch, paint);
+            canvas.restore();
+            yield;
+        }
+    } finally {
+        paint.dispose();
+        filter?.dispose();
+    }
+}
+
+/**
+ * Gathers what one layer needs within the region, and lends the painting to `use`. The painting
+ * is null where the layer is empty.
+ */
+export async function withLayer<T>(
+    layer: Layer,
+    scene: Scene,
+    assets: PageAssets,
+    request: PictureRequest,
+    use: (painting: Painting | null) => Promise<T>,
+): Promise<T> {
+    const { page, content, look } = scene;
+    const { region, scale } = request;
+
+    if (layer !== 'ground') {
+        const tool = layer === 'ink' ? 'pen' : 'highlighter';
+        const reach = inflate(region, 1 / scale);
+        const strokes = content.strokes.filter((stroke) => stroke.tool === tool && overlaps(stroke.bounds, reach));
+        const isTypeset = layer === 'ink' && (content.lines.length > 0 || content.elements.some(({ type }) => type !== 'image'));
+        if (!isTypeset && strokes.length === 0) return use(null);
+        const text = isTypeset ? textOf(content) : '';
+        const fonts = text ? await assets.fonts(text) : null;
+        const inkAt = (token: InkToken, at: Point): string => look.palette.marks[toneAt(scene.tones, at)][token];
+        return use(function* (canvas) {
+            if (isTypeset) paintTypeset(canvas, { ...scene, fonts, inkAt }, region);
+            yield* paintStrokes(canvas, scene, strokes, scale);
+        });
+    }
+
+    const placed = photosOf(content).filter(({ bounds }) => overlaps(bounds, region));
+    if (!page.pdfPageRef && page.paperStyle === 'blank' && placed.length === 0) return use(null);
+    const leases: { release(): void }[] = [];
+    try {
+        const print = page.pdfPageRef && (await assets.print(page, request));
+        if (print) leases.push(print);
+        const photos: Patch[] = [];
+        for (const { filePath, bounds } of placed) {
+            const photo = await assets.photo(filePath);
+            leases.push(photo);
+            photos.push({ image: photo.value, bounds });
+        }
+        return await use(function* (canvas) {
+            if (print) yield* paintPrint(canvas, scene, print.value, request);
+            else paintRuling(canvas, page, region, look.palette);
+            for (const photo of photos) yield paintPatch(canvas, photo);
+        });
+    } finally {
+        for (const lease of leases) lease.release();
+    }
+}

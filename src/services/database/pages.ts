@@ -1,0 +1,114 @@
+import { sortContent, type PageContent } from '@/page/model/content';
+import { pageIdOf, type Edit } from '@/page/model/edit';
+import { byIndex, type Page } from '@/page/model/page';
+import { read, write } from './connection';
+import { elementRow, lineRow, pageRow, readElement, readLine, readPage, readStroke, strokeRow, type Row } from './pageRows';
+import { batches, deleteRows, placeholders, upsertRows, type Sql } from './sql';
+
+// Few enough that decoding one batch never holds up input.
+const ROWS_PER_READ = 250;
+
+export interface Salvage<T> {
+    readonly value: T;
+    /** How many rows couldn't be read. They stay in the database as they are. */
+    readonly damaged: number;
+}
+
+export async function readPages(noteId: string): Promise<Salvage<Page[]>> {
+    const rows = await read((sql) => sql.all<Row>('SELECT * FROM pages WHERE note_id = ?', [noteId]));
+    const pages = rows.flatMap((row) => readPage(row) ?? []).sort(byIndex);
+    return { value: pages, damaged: rows.length - pages.length };
+}
+
+export async function listPages(noteId: string): Promise<Page[]> {
+    return (await readPages(noteId)).value;
+}
+
+/** A page with what decides how it looks. `revision` rises with every save that touches it. */
+export interface PageState {
+    readonly page: Page;
+    readonly revision: number;
+    readonly keepsPdfColours: boolean;
+}
+
+export async function readPageState(pageId: string): Promise<PageState | null> {
+    const row = await read((sql) =>
+        sql.first<Row>(
+            `SELECT pages.*, keeps_pdf_colours FROM pages
+             JOIN notes ON notes.id = note_id WHERE pages.id = ?`,
+            [pageId],
+        ),
+    );
+    const page = row && readPage(row);
+    if (!row || !page) return null;
+    return { page, revision: Number(row.revision), keepsPdfColours: row.keeps_pdf_colours === 1 };
+}
+
+export async function readContent(pageId: string): Promise<Salvage<PageContent>> {
+    let damaged = 0;
+    async function records<T>(table: string, parse: (row: Row, pageId: string) => T | null): Promise<T[]> {
+        const batchAfter = (position: number): Promise<Row[]> =>
+            read((sql) =>
+                sql.all<Row>(
+                    `SELECT rowid AS position, * FROM ${table}
+                     WHERE page_id = ? AND rowid > ? ORDER BY rowid LIMIT ${ROWS_PER_READ}`,
+                    [pageId, position],
+                ),
+            );
+        const found: T[] = [];
+        for (let position = 0; ; ) {
+            const rows = await batchAfter(position);
+            for (const row of rows) {
+                const record = parse(row, pageId);
+                if (record) found.push(record);
+                else damaged++;
+            }
+            if (rows.length < ROWS_PER_READ) return found;
+            position = Number(rows.at(-1)!.position);
+        }
+    }
+    const [strokes, elements, lines] = await Promise.all([
+        records('strokes', readStroke),
+        records('elements', readElement),
+        records('text_lines', readLine),
+    ]);
+    return { value: sortContent({ strokes, elements, lines }), damaged };
+}
+
+/** A recording can be deleted while strokes that name it are still in memory. */
+async function withoutLostAudio(sql: Sql, strokes: Row[]): Promise<Row[]> {
+    const ids = [...new Set(strokes.flatMap((row) => row.recording_id ?? []))];
+    if (ids.length === 0) return strokes;
+    const kept = await sql.all<Row>(`SELECT id FROM recordings WHERE id IN (${placeholders(ids.length)})`, ids);
+    return strokes.map((row) =>
+        kept.some(({ id }) => id === row.recording_id) ? row : { ...row, recording_id: null, audio_offset_ms: null },
+    );
+}
+
+const TABLES = { page: 'pages', stroke: 'strokes', element: 'elements', line: 'text_lines' } as const;
+
+/** Stores a squashed edit, whole or not at all. An edit to a deleted note is dropped. */
+export function saveEdit(noteId: string, edit: Edit): Promise<void> {
+    const rows: Record<keyof typeof TABLES, Row[]> = { page: [], stroke: [], element: [], line: [] };
+    const gone: Record<keyof typeof TABLES, string[]> = { page: [], stroke: [], element: [], line: [] };
+    for (const change of edit) {
+        if (!change.after) gone[change.kind].push(change.before!.id);
+        else if (change.kind === 'page') rows.page.push(pageRow(change.after));
+        else if (change.kind === 'stroke') rows.stroke.push(strokeRow(change.after));
+        else if (change.kind === 'element') rows.element.push(elementRow(change.after));
+        else rows.line.push(lineRow(change.after));
+    }
+
+    return write(async (sql) => {
+        const note = await sql.first('UPDATE notes SET updated_at = ? WHERE id = ? RETURNING id', [Date.now(), noteId]);
+        if (!note) return;
+        rows.stroke = await withoutLostAudio(sql, rows.stroke);
+        const kinds = ['page', 'stroke', 'element', 'line'] as const;
+        // Pages go last, so that a line that moved off one isn't deleted with it.
+        for (const kind of kinds) await upsertRows(sql, TABLES[kind], rows[kind]);
+        for (const kind of [...kinds].reverse()) await deleteRows(sql, TABLES[kind], gone[kind]);
+        for (const ids of batches([...new Set(edit.map(pageIdOf))])) {
+            await sql.run(`UPDATE pages SET revision = revision + 1 WHERE id IN (${placeholders(ids.length)})`, ids);
+        }
+    });
+}
