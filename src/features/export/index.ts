@@ -1,4 +1,1 @@
-import type { ItemRef } from '@/services/database/place';
-
-// PENDING
-export const openExportSheet = (_item: ItemRef): void => undefined;
+export { openExportSheet } from './components/ExportChoices';

@@ -1,1 +1,17 @@
-export default {} as const;
+export default {
+    title: 'Export',
+    scopeCaption: 'Include',
+    scope: { note: 'This note', section: 'This section', notebook: 'Whole notebook' },
+    formatCaption: 'Format',
+    format: { pdf: 'One PDF', zip: 'ZIP with a PDF for each note' },
+    action: { pdf: 'Export PDF', zip: 'Export ZIP' },
+    pro: 'Pro',
+    themeHint: 'Pages come out in the colours of the current theme.',
+    working: 'Exporting',
+    preparing: 'Preparing…',
+    progress: 'Page {{page}} of {{total}}',
+    finishing: 'Finishing…',
+    empty: 'There are no notes here to export.',
+    pageFailed: 'Page {{page}} of “{{title}}” couldn’t be drawn, so nothing was exported.',
+    failed: 'The export failed. Check that the device has free space, then try again.',
+} as const;

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { distinctNames, safeName } from './fileNames';
+import { archivePaths, safeName } from './fileNames';
 
 it.each([
     ['Cell biology (week 2)', 'Cell biology (week 2)'],
@@ -22,8 +22,8 @@ it('gives any titles names that are safe, short and distinct in any case', () =>
     );
     fc.assert(
         fc.property(fc.array(title), (titles) => {
-            const distinct = distinctNames();
-            const names = titles.map((each) => `${distinct(safeName(each, 'Untitled'))}.pdf`);
+            const pathOf = archivePaths('Untitled');
+            const names = titles.map((name, id) => `${pathOf([{ id, name }])}.pdf`);
             expect(new Set(names.map((name) => name.toLowerCase())).size).toBe(titles.length);
             for (const name of names) {
                 expect(name).toMatch(/^(?! )[^/\\:*?"<>|%.\p{C}]+\.pdf$/u);
@@ -32,4 +32,16 @@ it('gives any titles names that are safe, short and distinct in any case', () =>
         }),
         { seed: 8 },
     );
+});
+
+it('keeps sections of one name in folders of their own', () => {
+    const pathOf = archivePaths('Untitled');
+    const [week, twin] = ['a', 'b'].map((id) => ({ id, name: 'Week 1/2' }));
+    const note = (id) => ({ id, name: 'Cells' });
+    expect([[week, note(1)], [week, note(2)], [twin, note(3)], [note(4)]].map(pathOf)).toEqual([
+        'Week 1 2/Cells',
+        'Week 1 2/Cells (2)',
+        'Week 1 2 (2)/Cells',
+        'Cells',
+    ]);
 });

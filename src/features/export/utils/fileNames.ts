@@ -10,8 +10,8 @@ export function safeName(title: string, fallback: string): string {
     return WINDOWS_DEVICE.test(name) ? `${name}_` : name;
 }
 
-/** Names the entries of one folder, numbering those that would clash in any letter case. */
-export function distinctNames(): (name: string) => string {
+/** Numbers the names that would clash in any letter case. */
+function distinctNames(): (name: string) => string {
     const taken = new Set<string>();
     const keyOf = (name: string): string => name.toLowerCase().toUpperCase();
     return (name) => {
@@ -20,4 +20,23 @@ export function distinctNames(): (name: string) => string {
         taken.add(keyOf(distinct));
         return distinct;
     };
+}
+
+export interface Named {
+    readonly id: string;
+    readonly name: string;
+}
+
+/** Gives each note a path, with no extension, under a folder for each of its sections. */
+export function archivePaths(fallback: string): (trail: readonly Named[]) => string {
+    const paths = new Map<string, string>();
+    const distinct = distinctNames();
+    return (trail) =>
+        trail
+            .reduce((folder, { id, name }) => {
+                const path = paths.get(id) ?? distinct(`${folder}/${safeName(name, fallback)}`);
+                paths.set(id, path);
+                return path;
+            }, '')
+            .slice(1);
 }
