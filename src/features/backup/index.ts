@@ -1,3 +1,2 @@
-// PENDING
-export const BackupScreen = (): null => null;
-export const BackupRow = (): null => null;
+export { BackupRow } from './components/BackupRow';
+export { BackupScreen } from './screens/BackupScreen';

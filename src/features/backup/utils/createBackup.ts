@@ -1,0 +1,75 @@
+import { format } from 'date-fns/format';
+import { dumpLibrary, weighLibrary, type Selection } from '@/services/database/dump';
+import { withMediaHeld } from '@/services/database/mediaSweep';
+import {
+    childPath,
+    fileSize,
+    mediaPath,
+    removePath,
+    TEMP_FOLDER,
+    withTempFolder,
+    type StoredPath,
+} from '@/services/files';
+import { shareFile } from '@/services/share';
+import { lastBackupAt } from '../stores/lastBackup';
+import { DUMP_NAME, packBackup, SPACE_PER_BYTE } from './archive';
+import { finishOpenWork } from './finishOpenWork';
+import type { Job } from './Job';
+
+// Holds the last backup for whichever app is receiving it, until the next backup or launch.
+const OUTBOX = childPath(TEMP_FOLDER, 'backup');
+
+export interface CreatedBackup {
+    readonly name: string;
+    readonly bytes: number;
+    /** Files that rows name, but that the device no longer has. */
+    readonly missingFiles: number;
+}
+
+async function presentMedia(
+    paths: readonly string[],
+): Promise<{ files: StoredPath[]; bytes: number }> {
+    const files = paths.map(mediaPath);
+    const sizes = await Promise.all(files.map(fileSize));
+    return {
+        files: files.filter((_, index) => sizes[index] !== null),
+        bytes: sizes.reduce<number>((total, size) => total + (size ?? 0), 0),
+    };
+}
+
+/** Gives the number of missing files. */
+function writeBackup(selection: Selection, to: StoredPath, job: Job): Promise<number> {
+    return withTempFolder(async (folder) => {
+        const dump = childPath(folder, DUMP_NAME);
+        const media = await dumpLibrary(selection, dump, job.advance);
+        const { files } = await presentMedia(media);
+        await packBackup([dump, ...files], to, job);
+        return media.length - files.length;
+    });
+}
+
+/** Makes the backup file and offers it to the share sheet. */
+export async function createBackup(selection: Selection, job: Job): Promise<CreatedBackup> {
+    job.begin('collecting');
+    await finishOpenWork();
+    await removePath(OUTBOX);
+
+    const { rowBytes, media } = await weighLibrary(selection);
+    const { bytes: mediaBytes } = await presentMedia(media);
+    await job.needSpace(rowBytes + SPACE_PER_BYTE * (rowBytes + mediaBytes));
+
+    const now = Date.now();
+    const name = `Study Notebook ${format(now, 'yyyy-MM-dd HH.mm')}.snbackup`;
+    const backup = childPath(OUTBOX, name);
+    try {
+        const missingFiles = await withMediaHeld(() => writeBackup(selection, backup, job));
+        job.advance(1);
+        await shareFile(backup, 'application/octet-stream');
+        // A backup of some notebooks says nothing of how safe the others are.
+        if (selection === null) await lastBackupAt.set(now);
+        return { name, bytes: (await fileSize(backup))!, missingFiles };
+    } catch (error) {
+        await removePath(OUTBOX);
+        throw error;
+    }
+}
