@@ -4,6 +4,7 @@ import { Figtree_800ExtraBold } from '@expo-google-fonts/figtree/800ExtraBold';
 import { loadAsync } from 'expo-font';
 import { recheckPro } from '@/features/pro';
 import { openLibrary } from '@/services/database/connection';
+import { discardStaged } from '@/services/database/dump';
 import { sweepMedia } from '@/services/database/mediaSweep';
 import { loadSettings } from '@/services/database/settings';
 import { clearTempFolders } from '@/services/files';
@@ -23,6 +24,7 @@ export async function launch(): Promise<void> {
     const fonts = loadAsync({ Figtree_400Regular, Figtree_600SemiBold, Figtree_800ExtraBold });
     await Promise.all([fonts.catch(console.warn), openStorage()]);
     void recheckPro();
+    void discardStaged();
     leaveSystemBackups().catch(console.warn);
     sweepMedia().catch(console.warn);
 }
