@@ -1,5 +1,6 @@
 // Metro leaves this file, and so all that only it imports, out of release builds.
-import '@/features/editor/benchHooks';
+import { installBench } from '@/features/editor/benchHooks';
+import { navigator } from '@/navigation/navigator';
 import { connectStore } from '@/services/billing';
 import { createStandInStore } from '@/services/billing/standInStore';
 import { read, write } from '@/services/database/connection';
@@ -7,6 +8,7 @@ import type { SqlValue } from '@/services/database/sql';
 
 const store = createStandInStore();
 connectStore(store);
+installBench((noteId) => navigator.navigate('Editor', { noteId }));
 
 Object.assign(globalThis, {
     store,

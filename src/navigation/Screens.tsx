@@ -16,6 +16,7 @@ import { StylusPadScreen } from '@/features/stylus';
 import { t } from '@/i18n';
 import { folderAt } from '@/services/database/folder';
 import { useColours } from '@/theme';
+import { navigator } from './navigator';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 
@@ -48,6 +49,7 @@ function UnderSheets({ children }: { children: ReactNode }): ReactNode {
 export function Screens(): ReactNode {
     return (
         <NavigationContainer
+            ref={navigator}
             theme={useNavigationTheme()}
             documentTitle={{ formatter: () => t('launch.appName') }}
         >

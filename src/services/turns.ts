@@ -7,8 +7,3 @@ export function takingTurns(): <T>(work: () => Promise<T>) => Promise<T> {
         return result;
     };
 }
-
-/** Lets input and drawing through, in the middle of long work on the JS thread. */
-export function nextTurn(): Promise<void> {
-    return new Promise((resolve) => setTimeout(resolve));
-}

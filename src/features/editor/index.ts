@@ -1,2 +1,1 @@
-// PENDING
-export const EditorScreen = (): null => null;
+export { EditorScreen } from './screens/EditorScreen';

@@ -26,7 +26,12 @@ export type Painting = (canvas: SkCanvas) => Generator<void>;
 const STROKES_PER_STEP = 16;
 const PIXEL_ROWS_PER_STEP = 64;
 
-function* paintStrokes(canvas: SkCanvas, scene: Scene, strokes: readonly Stroke[], scale: number): Generator<void> {
+function* paintStrokes(
+    canvas: SkCanvas,
+    scene: Scene,
+    strokes: readonly Stroke[],
+    scale: number,
+): Generator<void> {
     const paint = Skia.Paint();
     paint.setAntiAlias(true);
     let loaded = '';
@@ -35,9 +40,12 @@ function* paintStrokes(canvas: SkCanvas, scene: Scene, strokes: readonly Stroke[
             const stroke = strokes[i]!;
             const { points } = stroke;
             const tone = toneAt(scene.tones, { x: points[0]!, y: points[1]! });
-            if (loaded !== tone + stroke.colourToken) paint.setColor(layerColour(scene.look.palette, stroke, tone));
+            if (loaded !== tone + stroke.colourToken)
+                paint.setColor(layerColour(scene.look.palette, stroke, tone));
             loaded = tone + stroke.colourToken;
-            const polygon = makePolygon(strokeOutline(stroke, points, scale, 0, points.length / STRIDE));
+            const polygon = makePolygon(
+                strokeOutline(stroke, points, scale, 0, points.length / STRIDE),
+            );
             polygon.fill(canvas, paint);
             polygon.dispose();
             if (i % STROKES_PER_STEP === STROKES_PER_STEP - 1) yield;
@@ -47,7 +55,12 @@ function* paintStrokes(canvas: SkCanvas, scene: Scene, strokes: readonly Stroke[
     }
 }
 
-function* paintPrint(canvas: SkCanvas, scene: Scene, print: readonly Patch[], { region, scale }: PictureRequest): Generator<void> {
+function* paintPrint(
+    canvas: SkCanvas,
+    scene: Scene,
+    print: readonly Patch[],
+    { region, scale }: PictureRequest,
+): Generator<void> {
     const paint = Skia.Paint();
     const filter = scene.printMatrix && Skia.ColorFilter.MakeMatrix(scene.printMatrix);
     paint.setColorFilter(filter);
@@ -55,7 +68,11 @@ function* paintPrint(canvas: SkCanvas, scene: Scene, print: readonly Patch[], { 
         const band = PIXEL_ROWS_PER_STEP / scale;
         for (let top = region.top; top < region.bottom; top += band) {
             canvas.save();
-            canvas.clipRect(rectOf({ ...region, top, bottom: top + band }), ClipOp.Intersect, false);
+            canvas.clipRect(
+                rectOf({ ...region, top, bottom: top + band }),
+                ClipOp.Intersect,
+                false,
+            );
             for (const patch of print) paintPatch(canvas, patch, paint);
             canvas.restore();
             yield;
@@ -83,12 +100,17 @@ export async function withLayer<T>(
     if (layer !== 'ground') {
         const tool = layer === 'ink' ? 'pen' : 'highlighter';
         const reach = inflate(region, 1 / scale);
-        const strokes = content.strokes.filter((stroke) => stroke.tool === tool && overlaps(stroke.bounds, reach));
-        const isTypeset = layer === 'ink' && (content.lines.length > 0 || content.elements.some(({ type }) => type !== 'image'));
+        const strokes = content.strokes.filter(
+            (stroke) => stroke.tool === tool && overlaps(stroke.bounds, reach),
+        );
+        const isTypeset =
+            layer === 'ink' &&
+            (content.lines.length > 0 || content.elements.some(({ type }) => type !== 'image'));
         if (!isTypeset && strokes.length === 0) return use(null);
         const text = isTypeset ? textOf(content) : '';
         const fonts = text ? await assets.fonts(text) : null;
-        const inkAt = (token: InkToken, at: Point): string => look.palette.marks[toneAt(scene.tones, at)][token];
+        const inkAt = (token: InkToken, at: Point): string =>
+            look.palette.marks[toneAt(scene.tones, at)][token];
         return use(function* (canvas) {
             if (isTypeset) paintTypeset(canvas, { ...scene, fonts, inkAt }, region);
             yield* paintStrokes(canvas, scene, strokes, scale);

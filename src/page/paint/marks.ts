@@ -23,7 +23,10 @@ export function toneAt(tones: ToneMap, at: Point): Tone {
     const picture = tones.pictures.find(({ bounds }) => contains(bounds, at));
     if (!picture) return tones.paper;
     const { left, top, right, bottom } = picture.bounds;
-    const column = Math.min(TONE_GRID - 1, Math.floor((TONE_GRID * (at.x - left)) / (right - left)));
+    const column = Math.min(
+        TONE_GRID - 1,
+        Math.floor((TONE_GRID * (at.x - left)) / (right - left)),
+    );
     const row = Math.min(TONE_GRID - 1, Math.floor((TONE_GRID * (at.y - top)) / (bottom - top)));
     return picture.cells[row * TONE_GRID + column] === 'd' ? 'dark' : 'light';
 }

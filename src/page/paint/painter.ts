@@ -9,7 +9,12 @@ import { runSliced } from './slices';
 import { surveyPage, type Subject } from './survey';
 
 /** Paints a whole page into one image, from the same layers as the screen's tiles. */
-export async function paintPage(subject: Subject, assets: PageAssets, wantedScale: number, signal?: AbortSignal): Promise<SkImage> {
+export async function paintPage(
+    subject: Subject,
+    assets: PageAssets,
+    wantedScale: number,
+    signal?: AbortSignal,
+): Promise<SkImage> {
     const { page, look } = subject;
     const scale = Math.min(wantedScale, BITMAP_CAP / Math.max(page.width, page.height));
     const scene = { ...subject, ...(await surveyPage(subject, assets, signal)) };

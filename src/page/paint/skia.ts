@@ -14,5 +14,9 @@ export function makePolygon(coordinates: readonly number[]): Polygon {
 export function makeBitmap(width: number, height: number): Bitmap {
     const surface = Skia.Surface.Make(width, height);
     if (!surface) throw new Error('There is not enough memory to draw the page');
-    return { canvas: surface.getCanvas(), snapshot: () => surface.makeImageSnapshot(), dispose: () => surface.dispose() };
+    return {
+        canvas: surface.getCanvas(),
+        snapshot: () => surface.makeImageSnapshot(),
+        dispose: () => surface.dispose(),
+    };
 }

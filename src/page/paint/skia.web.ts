@@ -16,7 +16,11 @@ export function makePolygon(coordinates: readonly number[]): Polygon {
     builder.addPolygon(coordinates as number[], true);
     const path = builder.detachAndDelete();
     return {
-        fill: (canvas, paint) => JsiSkCanvas.fromValue<Canvas>(canvas as JsiSkCanvas).drawPath(path, JsiSkPaint.fromValue(paint)),
+        fill: (canvas, paint) =>
+            JsiSkCanvas.fromValue<Canvas>(canvas as JsiSkCanvas).drawPath(
+                path,
+                JsiSkPaint.fromValue(paint),
+            ),
         dispose: () => path.delete(),
     };
 }
@@ -25,8 +29,16 @@ export function makeBitmap(width: number, height: number): Bitmap {
     const pixels = CanvasKit.Malloc(Uint8Array, width * height * 4);
     pixels.toTypedArray().fill(0);
     const { ColorType, AlphaType, ColorSpace } = CanvasKit;
-    const format = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul, colorSpace: ColorSpace.SRGB };
-    const surface = CanvasKit.MakeRasterDirectSurface({ width, height, ...format }, pixels, width * 4)!;
+    const format = {
+        colorType: ColorType.RGBA_8888,
+        alphaType: AlphaType.Premul,
+        colorSpace: ColorSpace.SRGB,
+    };
+    const surface = CanvasKit.MakeRasterDirectSurface(
+        { width, height, ...format },
+        pixels,
+        width * 4,
+    )!;
     return {
         canvas: wrapCanvas(surface.getCanvas()),
         snapshot: () => new JsiSkImage(CanvasKit, surface.makeImageSnapshot()),

@@ -24,13 +24,16 @@ export async function whenPenLifts(): Promise<void> {
     await penLifted;
 }
 
-/** Runs a painting in slices short enough never to hold up input. */
+/** Runs a painting in slices short enough never to hold up input. All paintings share a slice. */
 export async function runSliced(steps: Generator<void>, signal?: AbortSignal): Promise<void> {
-    sliceStart = performance.now();
-    for (const _ of steps) {
-        if (performance.now() - sliceStart < SLICE_MS) continue;
-        await nextTask();
-        sliceStart = performance.now();
-        if (signal?.aborted) throw new Error('Painting was cancelled');
+    try {
+        while (!steps.next().done) {
+            if (performance.now() - sliceStart < SLICE_MS) continue;
+            await nextTask();
+            sliceStart = performance.now();
+            if (signal?.aborted) throw new Error('Painting was cancelled');
+        }
+    } finally {
+        steps.return(undefined);
     }
 }

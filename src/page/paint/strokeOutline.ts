@@ -59,11 +59,20 @@ function spineOf(nib: Nib, points: Points, scale: number, from: number, to: numb
 }
 
 /** The stroke's edge as flat x, y pairs: out along one side and back along the other. */
-export function strokeOutline(nib: Nib, points: Points, scale: number, from: number, to: number): number[] {
+export function strokeOutline(
+    nib: Nib,
+    points: Points,
+    scale: number,
+    from: number,
+    to: number,
+): number[] {
     'worklet';
     const spine = spineOf(nib, points, scale, from, to);
     const edge: number[] = [];
-    const turnLimit = Math.min(1.1, 2 * Math.acos(1 - TOLERANCE / Math.max(LEAST_RADIUS, radiusAt(nib, 1) * scale)));
+    const turnLimit = Math.min(
+        1.1,
+        2 * Math.acos(1 - TOLERANCE / Math.max(LEAST_RADIUS, radiusAt(nib, 1) * scale)),
+    );
     const gentle = Math.cos(turnLimit);
 
     const arc = (x: number, y: number, radius: number, start: number, sweep: number): void => {
@@ -102,7 +111,14 @@ export function strokeOutline(nib: Nib, points: Points, scale: number, from: num
         } else if (sin >= 0) {
             arc(x, y, radius, Math.atan2(inY, inX), Math.abs(Math.atan2(sin, cos)));
         } else {
-            edge.push(x + inX * radius, y + inY * radius, x, y, x + outX * radius, y + outY * radius);
+            edge.push(
+                x + inX * radius,
+                y + inY * radius,
+                x,
+                y,
+                x + outX * radius,
+                y + outY * radius,
+            );
         }
     }
     return edge;

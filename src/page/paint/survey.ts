@@ -1,4 +1,13 @@
-import { AlphaType, ColorType, FilterMode, MipmapMode, Skia, type SkCanvas, type SkImage, type SkPaint } from '@shopify/react-native-skia';
+import {
+    AlphaType,
+    ColorType,
+    FilterMode,
+    MipmapMode,
+    Skia,
+    type SkCanvas,
+    type SkImage,
+    type SkPaint,
+} from '@shopify/react-native-skia';
 import type { PagePalette } from '@/theme/pagePalette';
 import type { PageContent } from '../model/content';
 import { boundsOfFrame, boundsOfSize, rectOf, type Bounds } from '../model/geometry';
@@ -37,12 +46,21 @@ export function overviewScale(page: Page): number {
 
 export function paintPatch(canvas: SkCanvas, { image, bounds }: Patch, paint?: SkPaint): void {
     const whole = { x: 0, y: 0, width: image.width(), height: image.height() };
-    canvas.drawImageRectOptions(image, whole, rectOf(bounds), FilterMode.Linear, MipmapMode.Nearest, paint);
+    canvas.drawImageRectOptions(
+        image,
+        whole,
+        rectOf(bounds),
+        FilterMode.Linear,
+        MipmapMode.Nearest,
+        paint,
+    );
 }
 
 export function photosOf(content: PageContent): { filePath: string; bounds: Bounds }[] {
     return content.elements.flatMap((element) =>
-        element.type === 'image' ? [{ filePath: element.payload.filePath, bounds: boundsOfFrame(element.frame) }] : [],
+        element.type === 'image'
+            ? [{ filePath: element.payload.filePath, bounds: boundsOfFrame(element.frame) }]
+            : [],
     );
 }
 
@@ -58,7 +76,10 @@ function toneCells(patches: readonly Patch[], area: Bounds): string {
     image.dispose();
     bitmap.dispose();
     return Array.from({ length: TONE_GRID ** 2 }, (_, cell) => {
-        const luma = LUMA.reduce((sum, weight, channel) => sum + weight * pixels[cell * 4 + channel]!, 0);
+        const luma = LUMA.reduce(
+            (sum, weight, channel) => sum + weight * pixels[cell * 4 + channel]!,
+            0,
+        );
         return luma < DARK_BELOW ? 'd' : 'l';
     }).join('');
 }
@@ -69,7 +90,9 @@ function themeMatrix({ tone, paper, marks }: PagePalette): number[] {
     const black = Skia.Color(tone === 'dark' ? marks.dark['ink-dark'] : 'black');
     const rows = [0, 1, 2].flatMap((row) => {
         const span = Math.abs(white[row]! - black[row]!);
-        const weights = LUMA.map((luma, column) => span * (Number(row === column) - (tone === 'dark' ? 2 * luma : 0)));
+        const weights = LUMA.map(
+            (luma, column) => span * (Number(row === column) - (tone === 'dark' ? 2 * luma : 0)),
+        );
         return [...weights, 0, black[row]!];
     });
     return [...rows, 0, 0, 0, 1, 0];
@@ -77,26 +100,36 @@ function themeMatrix({ tone, paper, marks }: PagePalette): number[] {
 
 const cellsOfPhotos = new WeakMap<SkImage, string>();
 
-export async function surveyPage({ page, content, look }: Subject, assets: PageAssets, signal?: AbortSignal): Promise<Survey> {
+export async function surveyPage(
+    { page, content, look }: Subject,
+    assets: PageAssets,
+    signal?: AbortSignal,
+): Promise<Survey> {
     const { palette } = look;
     const pictures: ToneMap['pictures'][number][] = [];
     let printMatrix: number[] | null = null;
 
     if (page.pdfPageRef) {
         const bounds = boundsOfSize(page);
-        const print = await assets.print(page, { region: bounds, scale: overviewScale(page), signal });
+        const print = await assets.print(page, {
+            region: bounds,
+            scale: overviewScale(page),
+            signal,
+        });
         let cells = toneCells(print.value, bounds);
         print.release();
         const isLight = cells.replace(/d/g, '').length > cells.length / 2;
         if (isLight && !look.keepsPdfColours && palette.paper !== '#FFFFFF') {
             printMatrix = themeMatrix(palette);
-            if (palette.tone === 'dark') cells = cells.replace(/./g, (cell) => (cell === 'l' ? 'd' : 'l'));
+            if (palette.tone === 'dark')
+                cells = cells.replace(/./g, (cell) => (cell === 'l' ? 'd' : 'l'));
         }
         if (print.value.length > 0) pictures.push({ bounds, cells });
     }
     for (const { filePath, bounds } of photosOf(content)) {
         const { value: image, release } = await assets.photo(filePath);
-        if (!cellsOfPhotos.has(image)) cellsOfPhotos.set(image, toneCells([{ image, bounds }], bounds));
+        if (!cellsOfPhotos.has(image))
+            cellsOfPhotos.set(image, toneCells([{ image, bounds }], bounds));
         release();
         pictures.unshift({ bounds, cells: cellsOfPhotos.get(image)! });
     }

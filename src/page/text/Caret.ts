@@ -133,6 +133,7 @@ export class Caret {
         const fonts = this.source.ready('');
         const index = lines.findIndex((line) => line.id === id);
         if (!page || !fonts || index < 0) return this.hide();
+        this.document.pin(pageId);
         const placed = placeLines(fonts, page, lines)[index]!;
         const place = { fonts, page, lines, index, placed, jumps: this.jumps };
         this.store.setState({ ...place, offset: Math.min(offset, placed.text.length) }, true);

@@ -61,6 +61,7 @@ export class Selection {
     select(element: PageElement, cell: Selected['cell'] = null): void {
         if (element.id !== this.current?.element.id) this.clear();
         this.history.endRun();
+        this.document.pin(element.pageId);
         this.store.setState({ page: this.document.page(element.pageId)!, element, cell }, true);
     }
 

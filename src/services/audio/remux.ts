@@ -1,5 +1,5 @@
 import { joinBytes, readRange, writeInPieces, type StoredPath } from '@/services/files';
-import { nextTurn } from '@/services/turns';
+import { nextTask } from '@/page/paint/nextTask';
 import { ascii, box, boxHeader, u32 } from './boxes';
 import { framingOf, type Codec } from './framings';
 import { movieBox } from './movieBox';
@@ -38,7 +38,7 @@ async function readFrames(
         }
         start += at;
         if (frames.length > 0) await onFrames(frames);
-        if (!isLast) await nextTurn();
+        if (!isLast) await nextTask();
     }
     return codec;
 }

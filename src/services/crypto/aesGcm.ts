@@ -1,6 +1,6 @@
 import { Buffer, createCipheriv, createDecipheriv } from 'react-native-quick-crypto';
 import { joinBytes } from '@/services/files';
-import { nextTurn } from '@/services/turns';
+import { nextTask } from '@/page/paint/nextTask';
 import { TAG_BYTES, type AesGcm } from './types';
 
 const CIPHER = 'aes-256-gcm';
@@ -8,14 +8,14 @@ const CIPHER = 'aes-256-gcm';
 // The cipher and the file handles are synchronous, so each call first lets progress be drawn.
 export const aesGcm: AesGcm = {
     async encrypt({ key, nonce, context }, plain) {
-        await nextTurn();
+        await nextTask();
         const cipher = createCipheriv(CIPHER, key, nonce);
         cipher.setAAD(Buffer.from(context));
         return joinBytes([cipher.update(plain), cipher.final(), cipher.getAuthTag()]);
     },
 
     async decrypt({ key, nonce, context }, sealed) {
-        await nextTurn();
+        await nextTask();
         const decipher = createDecipheriv(CIPHER, key, nonce);
         decipher.setAAD(Buffer.from(context));
         decipher.setAuthTag(Buffer.from(sealed.subarray(-TAG_BYTES)));

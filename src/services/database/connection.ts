@@ -1,4 +1,5 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { takingTurns } from '../turns';
 import { migrate } from './migrations';
 import type { Sql } from './sql';
 
@@ -8,7 +9,7 @@ type Work<T> = (sql: Sql) => Promise<T>;
 
 let connection: Sql | undefined;
 // One connection serves the app, so work takes turns: no query lands in another's transaction.
-let queue: Promise<unknown> = Promise.resolve();
+const inTurn = takingTurns();
 const writeListeners = new Set<() => void>();
 
 export function wrap(database: SQLiteDatabase): Sql {
@@ -46,12 +47,10 @@ export async function openLibrary(): Promise<void> {
 
 /** Runs queries in their turn. `work` must not call `read` or `write`, which would wait for it. */
 export function read<T>(work: Work<T>): Promise<T> {
-    const result = queue.then(() => {
+    return inTurn(() => {
         if (!connection) throw new Error('The library is not open');
         return work(connection);
     });
-    queue = result.catch(() => undefined);
-    return result;
 }
 
 /** Runs `work` in its turn as one transaction. */

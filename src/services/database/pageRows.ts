@@ -162,5 +162,14 @@ export function readLine(stored: Row, pageId: string): TextLine | null {
     const { success, output: row } = v.safeParse(LineRow, stored);
     if (!success) return null;
     const { id, text, style, align, line_order: order, colour_token: colourToken } = row;
-    return { id, pageId, order, text, style, align, colourToken, listStart: row.list_start ?? undefined };
+    return {
+        id,
+        pageId,
+        order,
+        text,
+        style,
+        align,
+        colourToken,
+        listStart: row.list_start ?? undefined,
+    };
 }

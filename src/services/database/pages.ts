@@ -2,7 +2,17 @@ import { sortContent, type PageContent } from '@/page/model/content';
 import { pageIdOf, type Edit } from '@/page/model/edit';
 import { byIndex, type Page } from '@/page/model/page';
 import { read, write } from './connection';
-import { elementRow, lineRow, pageRow, readElement, readLine, readPage, readStroke, strokeRow, type Row } from './pageRows';
+import {
+    elementRow,
+    lineRow,
+    pageRow,
+    readElement,
+    readLine,
+    readPage,
+    readStroke,
+    strokeRow,
+    type Row,
+} from './pageRows';
 import { batches, deleteRows, placeholders, upsertRows, type Sql } from './sql';
 
 // Few enough that decoding one batch never holds up input.
@@ -15,7 +25,9 @@ export interface Salvage<T> {
 }
 
 export async function readPages(noteId: string): Promise<Salvage<Page[]>> {
-    const rows = await read((sql) => sql.all<Row>('SELECT * FROM pages WHERE note_id = ?', [noteId]));
+    const rows = await read((sql) =>
+        sql.all<Row>('SELECT * FROM pages WHERE note_id = ?', [noteId]),
+    );
     const pages = rows.flatMap((row) => readPage(row) ?? []).sort(byIndex);
     return { value: pages, damaged: rows.length - pages.length };
 }
@@ -46,7 +58,10 @@ export async function readPageState(pageId: string): Promise<PageState | null> {
 
 export async function readContent(pageId: string): Promise<Salvage<PageContent>> {
     let damaged = 0;
-    async function records<T>(table: string, parse: (row: Row, pageId: string) => T | null): Promise<T[]> {
+    async function records<T>(
+        table: string,
+        parse: (row: Row, pageId: string) => T | null,
+    ): Promise<T[]> {
         const batchAfter = (position: number): Promise<Row[]> =>
             read((sql) =>
                 sql.all<Row>(
@@ -56,7 +71,7 @@ export async function readContent(pageId: string): Promise<Salvage<PageContent>>
                 ),
             );
         const found: T[] = [];
-        for (let position = 0; ; ) {
+        for (let position = 0; ;) {
             const rows = await batchAfter(position);
             for (const row of rows) {
                 const record = parse(row, pageId);
@@ -79,18 +94,38 @@ export async function readContent(pageId: string): Promise<Salvage<PageContent>>
 async function withoutLostAudio(sql: Sql, strokes: Row[]): Promise<Row[]> {
     const ids = [...new Set(strokes.flatMap((row) => row.recording_id ?? []))];
     if (ids.length === 0) return strokes;
-    const kept = await sql.all<Row>(`SELECT id FROM recordings WHERE id IN (${placeholders(ids.length)})`, ids);
+    const kept = await sql.all<Row>(
+        `SELECT id FROM recordings WHERE id IN (${placeholders(ids.length)})`,
+        ids,
+    );
     return strokes.map((row) =>
-        kept.some(({ id }) => id === row.recording_id) ? row : { ...row, recording_id: null, audio_offset_ms: null },
+        kept.some(({ id }) => id === row.recording_id)
+            ? row
+            : { ...row, recording_id: null, audio_offset_ms: null },
     );
 }
 
-const TABLES = { page: 'pages', stroke: 'strokes', element: 'elements', line: 'text_lines' } as const;
+const TABLES = {
+    page: 'pages',
+    stroke: 'strokes',
+    element: 'elements',
+    line: 'text_lines',
+} as const;
 
 /** Stores a squashed edit, whole or not at all. An edit to a deleted note is dropped. */
 export function saveEdit(noteId: string, edit: Edit): Promise<void> {
-    const rows: Record<keyof typeof TABLES, Row[]> = { page: [], stroke: [], element: [], line: [] };
-    const gone: Record<keyof typeof TABLES, string[]> = { page: [], stroke: [], element: [], line: [] };
+    const rows: Record<keyof typeof TABLES, Row[]> = {
+        page: [],
+        stroke: [],
+        element: [],
+        line: [],
+    };
+    const gone: Record<keyof typeof TABLES, string[]> = {
+        page: [],
+        stroke: [],
+        element: [],
+        line: [],
+    };
     for (const change of edit) {
         if (!change.after) gone[change.kind].push(change.before!.id);
         else if (change.kind === 'page') rows.page.push(pageRow(change.after));
@@ -100,7 +135,10 @@ export function saveEdit(noteId: string, edit: Edit): Promise<void> {
     }
 
     return write(async (sql) => {
-        const note = await sql.first('UPDATE notes SET updated_at = ? WHERE id = ? RETURNING id', [Date.now(), noteId]);
+        const note = await sql.first('UPDATE notes SET updated_at = ? WHERE id = ? RETURNING id', [
+            Date.now(),
+            noteId,
+        ]);
         if (!note) return;
         rows.stroke = await withoutLostAudio(sql, rows.stroke);
         const kinds = ['page', 'stroke', 'element', 'line'] as const;
@@ -108,7 +146,10 @@ export function saveEdit(noteId: string, edit: Edit): Promise<void> {
         for (const kind of kinds) await upsertRows(sql, TABLES[kind], rows[kind]);
         for (const kind of [...kinds].reverse()) await deleteRows(sql, TABLES[kind], gone[kind]);
         for (const ids of batches([...new Set(edit.map(pageIdOf))])) {
-            await sql.run(`UPDATE pages SET revision = revision + 1 WHERE id IN (${placeholders(ids.length)})`, ids);
+            await sql.run(
+                `UPDATE pages SET revision = revision + 1 WHERE id IN (${placeholders(ids.length)})`,
+                ids,
+            );
         }
     });
 }

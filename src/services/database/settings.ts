@@ -26,7 +26,7 @@ export async function loadSettings(): Promise<void> {
 export function defineSetting<T>(
     key: string,
     schema: v.GenericSchema<unknown, T>,
-    initial: T,
+    initial: NoInfer<T>,
 ): Setting<T> {
     const stored = v.pipe(v.string(), v.parseJson(), schema);
     let last: { json?: string; value: T } = { value: initial };

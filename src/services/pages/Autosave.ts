@@ -1,4 +1,5 @@
 import { squash, type Change, type Edit } from '@/page/model/edit';
+import { takingTurns } from '../turns';
 
 const AFTER_LAST_CHANGE_MS = 1000;
 const AT_LEAST_EVERY_MS = 2000;
@@ -9,7 +10,7 @@ export class Autosave {
     private storing: Edit = [];
     private quietTimer?: ReturnType<typeof setTimeout>;
     private deadline?: ReturnType<typeof setTimeout>;
-    private turn: Promise<void> = Promise.resolve();
+    private readonly inTurn = takingTurns();
 
     constructor(
         private readonly store: (edit: Edit) => Promise<void>,
@@ -30,8 +31,7 @@ export class Autosave {
 
     /** Stores all edits so far. Rejects if they couldn't be. */
     flush(): Promise<void> {
-        this.turn = this.turn.catch(() => undefined).then(() => this.save());
-        return this.turn;
+        return this.inTurn(() => this.save());
     }
 
     private saveIn(ms: number): ReturnType<typeof setTimeout> {

@@ -29,7 +29,9 @@ export const useNoteTroubles = create<Record<'unsaved' | 'damaged', readonly str
 function flag(trouble: 'unsaved' | 'damaged', noteId: string, present: boolean): void {
     const ids = useNoteTroubles.getState()[trouble];
     if (ids.includes(noteId) === present) return;
-    useNoteTroubles.setState({ [trouble]: present ? [...ids, noteId] : ids.filter((id) => id !== noteId) });
+    useNoteTroubles.setState({
+        [trouble]: present ? [...ids, noteId] : ids.filter((id) => id !== noteId),
+    });
 }
 
 function salvaged<T>(noteId: string, { value, damaged }: Salvage<T>): T {

@@ -18,7 +18,10 @@ interface RenderOptions {
 }
 
 /** The stored page as one image, which the caller disposes of. Rejects if it can't be drawn. */
-export async function renderPage(page: Page, { palette, scale, signal }: RenderOptions): Promise<SkImage> {
+export async function renderPage(
+    page: Page,
+    { palette, scale, signal }: RenderOptions,
+): Promise<SkImage> {
     const [state, content] = await Promise.all([readPageState(page.id), readContent(page.id)]);
     const look = { palette, keepsPdfColours: state?.keepsPdfColours ?? false };
     return paintPage({ page, content: content.value, look }, pageAssets, scale, signal);

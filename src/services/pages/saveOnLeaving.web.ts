@@ -7,7 +7,8 @@ const STASH = 'unsaved-edits';
 
 function stash(): void {
     const edits = unsavedEdits().map(([noteId, edit]) => [noteId, squash(edit)]);
-    const plain = (_: string, value: unknown): unknown => (value instanceof Float32Array ? [...value] : value);
+    const plain = (_: string, value: unknown): unknown =>
+        value instanceof Float32Array ? [...value] : value;
     localStorage.setItem(STASH, JSON.stringify(edits, plain));
 }
 

@@ -13,7 +13,7 @@ import {
 } from '@/services/files';
 import { renderPage, saveOpenNotes } from '@/services/pages';
 import { printPdf } from '@/services/print';
-import { nextTurn } from '@/services/turns';
+import { nextTask } from '@/page/paint/nextTask';
 import { zipFolder } from '@/services/zip';
 import type { PagePalette } from '@/theme/pagePalette';
 import { archivePaths, safeName } from './fileNames';
@@ -54,7 +54,7 @@ function pageDrawer(notes: readonly NoteToPrint[], job: ExportJob): Draw {
     const total = notes.reduce((sum, note) => sum + note.pages.length, 0);
     let done = 0;
     return async (page) => {
-        await nextTurn();
+        await nextTask();
         if (signal.aborted) throw new Error('The export was cancelled');
         try {
             const image = await renderPage(page, { palette, scale: PIXELS_PER_POINT, signal });

@@ -8,6 +8,7 @@ import { discardStaged } from '@/services/database/dump';
 import { sweepMedia } from '@/services/database/mediaSweep';
 import { loadSettings } from '@/services/database/settings';
 import { clearTempFolders } from '@/services/files';
+import { saveOnLeaving } from '@/services/pages';
 import { claimHost } from './host';
 import { leaveSystemBackups } from './systemBackups';
 
@@ -17,6 +18,7 @@ async function openStorage(): Promise<void> {
     await clearTempFolders().catch(console.warn);
     await openLibrary();
     await loadSettings();
+    await saveOnLeaving();
 }
 
 /** Does what the first screen needs, and starts what can finish behind it. */

@@ -17,13 +17,11 @@ export function Breadcrumb({ folder, trail }: Pick<Contents, 'folder' | 'trail'>
             name: t('library.allNotebooks'),
             go: () => navigation.navigate('Tabs', { screen: 'Library' }, { pop: true }),
         },
-        ...trail
-            .slice(0, -1)
-            .map(({ id, name, place }) => ({
-                id,
-                name,
-                go: () => navigation.navigate('Contents', place, { pop: true }),
-            })),
+        ...trail.slice(0, -1).map(({ id, name, place }) => ({
+            id,
+            name,
+            go: () => navigation.navigate('Contents', place, { pop: true }),
+        })),
     ];
     return (
         <ScrollView

@@ -1,0 +1,134 @@
+import { selectionAsync } from 'expo-haptics';
+import * as v from 'valibot';
+import { createStore } from 'zustand';
+import type { ComposeTool } from '@/features/compose';
+import { audioMarkAt, closePlayback } from '@/features/lecture';
+import { snapToPrint } from '@/features/pdf';
+import { reportActivity } from '@/features/study';
+import { rememberStylus } from '@/features/stylus';
+import type { NoteDocument } from '@/page/model/NoteDocument';
+import type { Look } from '@/page/paint/survey';
+import type { StageEvent, StageSetup } from '@/page/stage/messages';
+import { PageEngine } from '@/page/stage/PageEngine';
+import type { Anchor } from '@/page/stage/viewport';
+import type { PageTool } from '@/page/tools/tool';
+import { saveLastView, type Note } from '@/services/database/notes';
+import { pageAssets, type OpenNote } from '@/services/pages';
+import { linkStage } from './linkStage';
+import type { StageLink } from './types';
+
+export type ToolName = 'pen' | 'highlighter' | 'eraser' | ComposeTool;
+
+export interface SessionState {
+    readonly tool: ToolName;
+    readonly ruler: boolean;
+    /** The stylus is asking for the eraser, whatever the tool. */
+    readonly eraserHeld: boolean;
+    readonly showsStrip: boolean;
+    /** Why a page can't be shown in full, by page id. */
+    readonly problems: Readonly<Record<string, string>>;
+}
+
+const VIEW_SAVE_MS = 400;
+
+const StoredAnchor = v.pipe(
+    v.string(),
+    v.parseJson(),
+    v.object({ pageId: v.string(), x: v.number(), y: v.number(), magnification: v.number() }),
+);
+
+function firstAnchor(note: Note, pageId: string | undefined): Anchor {
+    const stored = v.safeParse(StoredAnchor, note.lastView);
+    return stored.success && !pageId
+        ? stored.output
+        : { pageId: pageId ?? '', x: 0, y: 0, magnification: 1 };
+}
+
+/** One note in the editor: its document, engine and stage, and the chosen tool. */
+export class Session {
+    /** The editor on screen, if any. */
+    static current: Session | null = null;
+
+    readonly document: NoteDocument;
+    readonly engine: PageEngine;
+    readonly stage: StageLink;
+    readonly state = createStore<SessionState>(() => ({
+        tool: 'pen',
+        ruler: false,
+        eraserHeld: false,
+        showsStrip: false,
+        problems: {},
+    }));
+    private viewTimer: ReturnType<typeof setTimeout> | undefined;
+    private readonly unsubscribe: () => void;
+
+    constructor(
+        note: Note,
+        private readonly opened: OpenNote,
+        look: Look,
+        pageId?: string,
+    ) {
+        const rules = { sideButtonErase: false, fingerDraws: false };
+        const idle = {
+            palette: look.palette,
+            rules,
+            nib: null,
+            ruler: false,
+            toolReach: 0,
+            eraserReach: 0,
+        };
+        this.document = opened.document;
+        this.stage = linkStage(idle, (event) => this.hear(event));
+        this.engine = new PageEngine({
+            document: this.document,
+            assets: pageAssets,
+            look,
+            anchor: firstAnchor(note, pageId),
+            send: this.stage.send,
+            audioMarkAt: (epochMs) => audioMarkAt(note.id, epochMs),
+            snapHighlight: snapToPrint,
+            report: (id, error) => {
+                const cause = error instanceof Error ? error.message : '';
+                this.state.setState(({ problems }) => ({ problems: { ...problems, [id]: cause } }));
+            },
+        });
+        this.unsubscribe = this.document.subscribe(() => reportActivity('edit'));
+        Session.current = this;
+    }
+
+    readonly pickTool = (tool: ToolName): void => {
+        closePlayback();
+        this.state.setState({ tool });
+    };
+
+    equip(setup: StageSetup, tool: PageTool | null, eraser: PageTool): void {
+        this.engine.contacts.equip(tool, eraser);
+        this.stage.send({ type: 'setup', setup });
+    }
+
+    async close(): Promise<void> {
+        if (Session.current === this) Session.current = null;
+        this.unsubscribe();
+        this.saveView();
+        await this.engine.close();
+        await this.opened.close();
+    }
+
+    private hear(event: StageEvent): void {
+        if (event.type === 'eraserHeld') this.state.setState({ eraserHeld: event.held });
+        else if (event.type === 'stylusSeen') rememberStylus();
+        else if (event.type === 'straightened') void selectionAsync();
+        else this.engine.hear(event);
+
+        if (event.type !== 'view') return;
+        reportActivity('read');
+        clearTimeout(this.viewTimer);
+        this.viewTimer = setTimeout(() => this.saveView(), VIEW_SAVE_MS);
+    }
+
+    private saveView(): void {
+        clearTimeout(this.viewTimer);
+        // Losing the place is no loss of work, so it earns no notice.
+        saveLastView(this.document.noteId, this.engine.anchor).catch(() => undefined);
+    }
+}
