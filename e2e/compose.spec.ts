@@ -122,7 +122,10 @@ test('boxes, tables, shapes and paper are made, changed and kept', async ({ page
     await glass.tap({ x: 150, y: 250 }, PEN);
     await expect(page.getByRole('textbox', { name: 'Row 1, column 1' })).toBeFocused();
     for (const key of ['a', 'Tab', 'b']) await keyboard.press(key);
-    for (const change of ['Add row', 'Add column', 'Remove column']) await press(page, change);
+    for (const change of ['Add row', 'Add column']) await press(page, change);
+    // Into the new column, which is then the one that goes.
+    await keyboard.press('Tab');
+    await press(page, 'Remove column');
 
     await press(page, 'Shape');
     await press(page, 'Arrow');

@@ -1,4 +1,5 @@
 export { ActionButton } from './ActionButton';
+export { BarDivider } from './BarDivider';
 export { Block } from './Block';
 export { Chip } from './Chip';
 export { Field } from './Field';

@@ -23,7 +23,7 @@ import { Tabs } from './Tabs';
 const Stack = createStackNavigator<StackRoutes>();
 
 // The back-swipe would take strokes that start in the page's left margin.
-const FOR_WRITING = { gestureEnabled: false };
+const FOR_WRITING = { gestureEnabled: false, animation: 'none' } as const;
 
 function useNavigationTheme(): Theme {
     const { screen, hairline } = useColours();

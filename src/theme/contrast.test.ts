@@ -1,20 +1,9 @@
+import { contrast as contrastOfRgb, rgb } from '@test/colour';
 import { COVER_COLOURS, INTERFACE_COLOURS, ON_COVER } from './colours';
 import { INK_TOKENS, PAGE_PALETTES } from './pagePalette';
 import { THEME_NAMES } from './themeNames';
 
-// WCAG 2's formulas, written out so that the test leans on nothing in the app.
-function luminance(hex) {
-    const [r, g, b] = hex.match(/\w\w/g).map((pair) => {
-        const value = parseInt(pair, 16) / 255;
-        return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
-    });
-    return 0.2126 * r + 0.7152 * g + 0.0722 * b;
-}
-
-function contrast(a, b) {
-    const [dark, light] = [luminance(a), luminance(b)].sort((x, y) => x - y);
-    return (light + 0.05) / (dark + 0.05);
-}
+const contrast = (a, b) => contrastOfRgb(rgb(a), rgb(b));
 
 const tooFaint = (pairs) => pairs.filter(([, ink, ground]) => !(contrast(ink, ground) >= 4.5));
 

@@ -84,7 +84,7 @@ function* paintPrint(
 }
 
 /**
- * Gathers what one layer needs within the region, and lends the painting to `use`. The painting
+ * Gathers what one layer needs within the region, and lends the painting to `paintWith`. The painting
  * is null where the layer is empty.
  */
 export async function withLayer<T>(
@@ -92,7 +92,7 @@ export async function withLayer<T>(
     scene: Scene,
     assets: PageAssets,
     request: PictureRequest,
-    use: (painting: Painting | null) => Promise<T>,
+    paintWith: (painting: Painting | null) => Promise<T>,
 ): Promise<T> {
     const { page, content, look } = scene;
     const { region, scale } = request;
@@ -106,19 +106,20 @@ export async function withLayer<T>(
         const isTypeset =
             layer === 'ink' &&
             (content.lines.length > 0 || content.elements.some(({ type }) => type !== 'image'));
-        if (!isTypeset && strokes.length === 0) return use(null);
+        if (!isTypeset && strokes.length === 0) return paintWith(null);
         const text = isTypeset ? textOf(content) : '';
         const fonts = text ? await assets.fonts(text) : null;
         const inkAt = (token: InkToken, at: Point): string =>
             look.palette.marks[toneAt(scene.tones, at)][token];
-        return use(function* (canvas) {
+        return paintWith(function* (canvas) {
             if (isTypeset) paintTypeset(canvas, { ...scene, fonts, inkAt }, region);
             yield* paintStrokes(canvas, scene, strokes, scale);
         });
     }
 
     const placed = photosOf(content).filter(({ bounds }) => overlaps(bounds, region));
-    if (!page.pdfPageRef && page.paperStyle === 'blank' && placed.length === 0) return use(null);
+    if (!page.pdfPageRef && page.paperStyle === 'blank' && placed.length === 0)
+        return paintWith(null);
     const leases: { release(): void }[] = [];
     try {
         const print = page.pdfPageRef && (await assets.print(page, request));
@@ -129,7 +130,7 @@ export async function withLayer<T>(
             leases.push(photo);
             photos.push({ image: photo.value, bounds });
         }
-        return await use(function* (canvas) {
+        return await paintWith(function* (canvas) {
             if (print) yield* paintPrint(canvas, scene, print.value, request);
             else paintRuling(canvas, page, region, look.palette);
             for (const photo of photos) yield paintPatch(canvas, photo);

@@ -10,14 +10,13 @@ import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { IconButton } from '@/components';
+import { BarDivider, IconButton } from '@/components';
 import { Swatches } from '@/components/Swatches';
 import { t } from '@/i18n';
 import { formatOf, LINE_ALIGNMENTS, LINE_STYLES, PLAIN_FORMAT } from '@/page/model/textLine';
 import type { CaretPlace } from '@/page/text/Caret';
 import type { Typist } from '@/page/text/Typist';
 import { INK_TOKENS } from '@/theme/pagePalette';
-import { BarDivider } from './BarDivider';
 
 const STYLE_ICONS = {
     body: Pilcrow,

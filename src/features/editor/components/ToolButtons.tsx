@@ -11,12 +11,12 @@ import Table from 'lucide-react-native/icons/table';
 import Type from 'lucide-react-native/icons/type';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { IconButton, type Icon } from '@/components';
+import { BarDivider, IconButton, type Icon } from '@/components';
 import { RecordButton, usePlaybackTool } from '@/features/lecture';
 import { openPaperSheet } from '@/features/paper';
 import { t } from '@/i18n';
 import type { Session, ToolName } from '../utils/Session';
-import { ToolDivider, ToolRow } from './ToolRow';
+import { ToolRow } from './ToolRow';
 
 export function ToolButtons({
     session,
@@ -49,14 +49,14 @@ export function ToolButtons({
                 selected={ruler}
                 onPress={() => state.setState({ ruler: !ruler })}
             />
-            <ToolDivider />
+            <BarDivider />
             {button('keyboard', Keyboard)}
             {button('select', MousePointer)}
             {button('textbox', Type)}
             {button('table', Table)}
             {button('shape', Shapes)}
             <IconButton label={t('editor.photo')} icon={ImagePlus} onPress={addPhoto} />
-            <ToolDivider />
+            <BarDivider />
             <IconButton
                 label={t('editor.paper')}
                 icon={Grid}

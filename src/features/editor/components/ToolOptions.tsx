@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { Block, reportIfUnsaved, Tappable } from '@/components';
+import { BarDivider, Block, reportIfUnsaved, Tappable } from '@/components';
 import { Swatches } from '@/components/Swatches';
 import { SnapToTextSwitch } from '@/features/pdf';
 import { EraserOptions, FingerDrawButton } from '@/features/stylus';
@@ -10,7 +10,7 @@ import { HIGHLIGHT_TOKENS, INK_TOKENS, type ColourToken } from '@/theme/pagePale
 import { usePages } from '../hooks/usePages';
 import { highlighterChoice, penChoice, WIDTH_NAMES, type WidthName } from '../stores/nibs';
 import type { Session } from '../utils/Session';
-import { ToolDivider, ToolRow } from './ToolRow';
+import { ToolRow } from './ToolRow';
 
 interface NibOptionsProps<Token> {
     choice: Setting<{ colourToken: Token; width: WidthName }>;
@@ -33,7 +33,7 @@ function NibOptions<Token extends ColourToken>({
                 value={nib.colourToken}
                 onChange={(colourToken) => change({ colourToken })}
             />
-            <ToolDivider />
+            <BarDivider />
             {withWidths &&
                 WIDTH_NAMES.map((width, rank) => (
                     <Tappable
@@ -80,7 +80,7 @@ export function ToolOptions({
             {tool === 'highlighter' && hasPrint && <SnapToTextSwitch />}
             {tool === 'eraser' && <EraserOptions />}
             {composeBar}
-            <ToolDivider />
+            <BarDivider />
             <FingerDrawButton />
         </ToolRow>
     );

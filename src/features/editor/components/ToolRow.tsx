@@ -24,7 +24,3 @@ export function ToolRow({ children }: { children: ReactNode }): ReactNode {
         </ScrollView>
     );
 }
-
-export function ToolDivider(): ReactNode {
-    return <Block width={1} height={24} marginHorizontal="xs" backgroundColor="hairline" />;
-}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Block } from '@/components';
+import { Block } from './Block';
 
 export function BarDivider(): ReactNode {
     return (
