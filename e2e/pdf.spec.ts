@@ -1,5 +1,6 @@
 import { unpackPoints } from '../src/page/model/points';
 import { endlessPagePdf } from '../test/pdf/fixtures';
+import { contrast, luminance } from '../test/colour';
 import {
     backToTabs,
     button,
@@ -10,6 +11,7 @@ import {
     openTab,
     press,
     row,
+    startWriting,
     stored,
     test,
 } from './support';
@@ -22,17 +24,13 @@ import {
     numberShown,
     PRINTED_LINE,
 } from './support/pdf';
+import { inkPicture } from './support/ink';
 import { Glass, line } from './support/pen';
-
-const luminance = (colour) =>
-    colour
-        .map((value) => (value <= 10 ? value / 3294 : ((value / 255 + 0.055) / 1.055) ** 2.4))
-        .reduce((sum, value, channel) => sum + value * [0.2126, 0.7152, 0.0722][channel], 0);
 
 /** The contrast between the lightest and the darkest of some colours. */
 function contrastIn(colours) {
-    const levels = colours.map(luminance).sort((a, b) => a - b);
-    return (levels.at(-1) + 0.05) / (levels[0] + 0.05);
+    const sorted = [...colours].sort((a, b) => luminance(a) - luminance(b));
+    return contrast(sorted[0], sorted.at(-1));
 }
 
 const storedPdfFiles = (page) =>
@@ -162,4 +160,58 @@ test('a purchase carries the import on, and a page that hangs costs no other', a
     await press(page, 'Upgrade');
     await press(page, 'Buy');
     await expect.poll(() => pdfPages(page)).toEqual([3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 14]);
+});
+
+test('P1: pages inserted into a note stay sharp, keep their ink in place, and go with their file', async ({
+    page,
+}) => {
+    await startWriting(page);
+    await press(page, 'Note options');
+    await choosePdf(page, { name: 'Two.pdf', buffer: await numberedPdf(2) }, 'Insert PDF pages');
+    await press(page, 'Import');
+    await expect(page.getByTestId('page-number')).toHaveText('2 / 3');
+    await expect.poll(() => pdfPages(page)).toEqual([null, 1, 2]);
+
+    const { width } = await page.getByTestId('page-canvas').boundingBox();
+    const inPixels = (x, y, zoom) => ({ x: x * zoom, y: y * zoom });
+    const zoomNow = async () => (await page.evaluate(() => window.bench.view())).zoom;
+    const first = await zoomNow();
+    await (await Glass.of(page)).draw(line(inPixels(20, 20, first), inPixels(60, 20, first)));
+    async function expectInkInPlace() {
+        const [at, zoom] = [await inkPicture(page), await zoomNow()];
+        expect(contrast(at(40 * zoom, 20 * zoom), at(40 * zoom, 26 * zoom))).toBeGreaterThan(4.5);
+        return [at, zoom];
+    }
+
+    await page.setViewportSize({ width: 820, height: 1180 });
+    await expect.poll(zoomNow).toBeCloseTo((first * 820) / width);
+    await expectInkInPlace();
+
+    const { x, y } = await page.getByTestId('page-canvas').boundingBox();
+    await page.mouse.move(x + 1, y + 1);
+    await page.keyboard.down('Control');
+    for (let i = 0; i < 4; i++) await page.mouse.wheel(0, -30);
+    await page.keyboard.up('Control');
+    await expect.poll(zoomNow).toBeGreaterThan(4);
+    await page.mouse.wheel(-50, 0);
+    const [at, zoom] = await expectInkInPlace();
+    // Stretched print has far more grey edge than solid black. Sharp print has less.
+    const [left, top, right, bottom] = [70, baseline - 13, 170, baseline + 1].map(
+        (points) => points * zoom,
+    );
+    const levels = [];
+    for (let row = top; row < bottom; row++)
+        for (let column = left; column < right; column++) levels.push(at(column, row)[0]);
+    const solid = levels.filter((level) => level < 40).length;
+    expect(levels.filter((level) => level >= 40 && level < 215).length).toBeLessThan(solid / 2);
+
+    await press(page, 'Pages');
+    for (const number of [3, 2]) {
+        await press(page, `Options for page ${number}`);
+        await press(page, 'Delete page');
+    }
+    await expect(page.getByTestId('page-number')).toHaveText('1 / 1');
+    expect(await storedPdfFiles(page), 'Undo can still bring the pages back').toBe(1);
+    await press(page, 'Back');
+    await expect.poll(() => storedPdfFiles(page)).toBe(0);
 });

@@ -8,7 +8,9 @@ import type { SqlValue } from '@/services/database/sql';
 
 const store = createStandInStore();
 connectStore(store);
-installBench((noteId) => navigator.navigate('Editor', { noteId }));
+navigator.addListener('ready', () =>
+    installBench((noteId) => navigator.navigate('Editor', { noteId })),
+);
 
 Object.assign(globalThis, {
     store,

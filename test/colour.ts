@@ -10,8 +10,10 @@ const weigh = (colour, weights) =>
 
 const LUMINANCE = [0.2126, 0.7152, 0.0722];
 
+export const luminance = (colour) => weigh(colour, LUMINANCE);
+
 export function contrast(a, b) {
-    const [dark, light] = [weigh(a, LUMINANCE), weigh(b, LUMINANCE)].sort((x, y) => x - y);
+    const [dark, light] = [luminance(a), luminance(b)].sort((x, y) => x - y);
     return (light + 0.05) / (dark + 0.05);
 }
 

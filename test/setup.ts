@@ -20,3 +20,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
     measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
     measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
 }));
+
+// Native Skia throws on an undefined argument where CanvasKit lets it pass.
+const { JsiSkCanvas } = require('@shopify/react-native-skia/lib/module/skia/web/JsiSkCanvas');
+for (const name of Object.getOwnPropertyNames(JsiSkCanvas.prototype)) {
+    if (!name.startsWith('draw')) continue;
+    const draw = JsiSkCanvas.prototype[name];
+    JsiSkCanvas.prototype[name] = function (...values) {
+        if (values.includes(undefined)) throw new Error(`${name} was given undefined`);
+        return draw.apply(this, values);
+    };
+}

@@ -23,7 +23,6 @@ export interface Scene extends Subject, Survey {
 /** Paints in page points. It yields wherever it can be paused. */
 export type Painting = (canvas: SkCanvas) => Generator<void>;
 
-const STROKES_PER_STEP = 16;
 const PIXEL_ROWS_PER_STEP = 64;
 
 function* paintStrokes(
@@ -36,8 +35,7 @@ function* paintStrokes(
     paint.setAntiAlias(true);
     let loaded = '';
     try {
-        for (let i = 0; i < strokes.length; i++) {
-            const stroke = strokes[i]!;
+        for (const stroke of strokes) {
             const { points } = stroke;
             const tone = toneAt(scene.tones, { x: points[0]!, y: points[1]! });
             if (loaded !== tone + stroke.colourToken)
@@ -48,7 +46,7 @@ function* paintStrokes(
             );
             polygon.fill(canvas, paint);
             polygon.dispose();
-            if (i % STROKES_PER_STEP === STROKES_PER_STEP - 1) yield;
+            yield;
         }
     } finally {
         paint.dispose();

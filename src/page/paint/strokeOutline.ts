@@ -20,7 +20,9 @@ function spineOf(nib: Nib, points: Points, scale: number, from: number, to: numb
     const add = (x: number, y: number, pressure: number, gapSquared: number): void => {
         const radius = Math.max(leastRadius, radiusAt(nib, pressure));
         const end = spine.length;
-        if (end > 0 && (x - spine[end - 3]!) ** 2 + (y - spine[end - 2]!) ** 2 < gapSquared) {
+        const dx = end > 0 ? x - spine[end - 3]! : Infinity;
+        const dy = end > 0 ? y - spine[end - 2]! : Infinity;
+        if (dx * dx + dy * dy < gapSquared) {
             spine[end - 1] = Math.max(spine[end - 1]!, radius);
         } else {
             spine.push(x, y, radius);
@@ -44,8 +46,9 @@ function spineOf(nib: Nib, points: Points, scale: number, from: number, to: numb
         const bend = i === 0 || i === last ? 0 : Math.abs(inX + outX) + Math.abs(inY + outY);
         const steps = Math.ceil(Math.sqrt((bend * scale) / (4 * TOLERANCE))) || 1;
         for (let step = 1; step <= steps; step++) {
-            const a = (1 - step / steps) ** 2;
-            const b = (step / steps) ** 2;
+            const t = step / steps;
+            const a = (1 - t) * (1 - t);
+            const b = t * t;
             const isTip = step === steps && i + STRIDE === to * STRIDE;
             add(
                 x + a * inX + b * outX,
@@ -93,13 +96,17 @@ export function strokeOutline(
         const x = spine[at]!;
         const y = spine[at + 1]!;
         const radius = spine[at + 2]!;
-        const inLength = Math.sqrt((x - spine[previous]!) ** 2 + (y - spine[previous + 1]!) ** 2);
-        const outLength = Math.sqrt((spine[next]! - x) ** 2 + (spine[next + 1]! - y) ** 2);
+        const fromX = x - spine[previous]!;
+        const fromY = y - spine[previous + 1]!;
+        const toX = spine[next]! - x;
+        const toY = spine[next + 1]! - y;
+        const inLength = Math.sqrt(fromX * fromX + fromY * fromY);
+        const outLength = Math.sqrt(toX * toX + toY * toY);
         // The unit normals on this side, arriving and leaving.
-        const inX = (y - spine[previous + 1]!) / inLength;
-        const inY = (spine[previous]! - x) / inLength;
-        const outX = (spine[next + 1]! - y) / outLength;
-        const outY = (x - spine[next]!) / outLength;
+        const inX = fromY / inLength;
+        const inY = -fromX / inLength;
+        const outX = toY / outLength;
+        const outY = -toX / outLength;
         const cos = inX * outX + inY * outY;
         const sin = previous === next ? 0 : inX * outY - inY * outX;
         // An inner corner that reached past its neighbours would fold over and leave a hole.

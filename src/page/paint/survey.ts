@@ -44,7 +44,11 @@ export function overviewScale(page: Page): number {
     return OVERVIEW_PIXELS / Math.max(page.width, page.height);
 }
 
-export function paintPatch(canvas: SkCanvas, { image, bounds }: Patch, paint?: SkPaint): void {
+export function paintPatch(
+    canvas: SkCanvas,
+    { image, bounds }: Patch,
+    paint: SkPaint | null = null,
+): void {
     const whole = { x: 0, y: 0, width: image.width(), height: image.height() };
     canvas.drawImageRectOptions(
         image,

@@ -37,7 +37,8 @@ function drawPieces(
     canvas: SkCanvas,
     pieces: readonly Piece[],
     region: Bounds,
-    paint?: SkPaint,
+    // Native Skia throws on an undefined paint.
+    paint: SkPaint | null = null,
 ): void {
     'worklet';
     for (const { image, source, bounds } of pieces) {

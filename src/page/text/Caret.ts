@@ -35,10 +35,8 @@ export class Caret {
         private readonly source: FontSource,
     ) {}
 
-    /** Null too while its page is scrolled so far away that it has been unloaded. */
     get place(): CaretPlace | null {
-        const place = this.store.getState();
-        return place && this.document.contentOf(place.page.id) ? place : null;
+        return this.store.getState();
     }
 
     hide(): void {

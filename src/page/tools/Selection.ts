@@ -47,10 +47,8 @@ export class Selection {
         document.subscribe(() => this.refresh());
     }
 
-    /** Null too while its page is scrolled so far away that it has been unloaded. */
     get current(): Selected | null {
-        const selected = this.store.getState();
-        return selected && this.document.contentOf(selected.page.id) ? selected : null;
+        return this.store.getState();
     }
 
     /** Null only in the moment before the first fonts have loaded. */

@@ -83,8 +83,7 @@ export function readStroke(row: Row, pageId: string): Stroke | null {
     const points = ArrayBuffer.isView(row.points) ? unpackPoints(row.points) : null;
     if (!points) return null;
     const nib = { tool, colourToken, width } as Nib;
-    return {
-        ...nib,
+    return Object.assign(nib, {
         id: String(row.id),
         pageId,
         order,
@@ -94,7 +93,7 @@ export function readStroke(row: Row, pageId: string): Stroke | null {
             ? { recordingId: String(row.recording_id), offsetMs: Number(row.audio_offset_ms) }
             : null,
         bounds: inkBounds(nib, points),
-    };
+    });
 }
 
 export function elementRow(element: PageElement): Row {

@@ -16,7 +16,7 @@ import {
 import { batches, deleteRows, placeholders, upsertRows, type Sql } from './sql';
 
 // Few enough that decoding one batch never holds up input.
-const ROWS_PER_READ = 250;
+const ROWS_PER_READ = 100;
 
 export interface Salvage<T> {
     readonly value: T;
@@ -56,36 +56,46 @@ export async function readPageState(pageId: string): Promise<PageState | null> {
     return { page, revision: Number(row.revision), keepsPdfColours: row.keeps_pdf_colours === 1 };
 }
 
+/** A page's rows of one table, in batches. Each is read while the last is being decoded. */
+async function* rowsOf(table: string, columns: string, pageId: string): AsyncGenerator<Row[]> {
+    const after = (position: number): Promise<Row[]> =>
+        read((sql) =>
+            sql.all<Row>(
+                `SELECT rowid AS position, ${columns} FROM ${table}
+                 WHERE page_id = ? AND rowid > ? ORDER BY rowid LIMIT ${ROWS_PER_READ}`,
+                [pageId, position],
+            ),
+        );
+    for (let next: Promise<Row[]> | null = after(0); next;) {
+        const rows: Row[] = await next;
+        next = rows.length < ROWS_PER_READ ? null : after(Number(rows.at(-1)!.position));
+        yield rows;
+    }
+}
+
+const STROKE_COLUMNS =
+    'id, paint_order, tool, colour_token, width, points, created_at, recording_id, audio_offset_ms';
+
 export async function readContent(pageId: string): Promise<Salvage<PageContent>> {
     let damaged = 0;
     async function records<T>(
-        table: string,
+        source: AsyncGenerator<Row[]>,
         parse: (row: Row, pageId: string) => T | null,
     ): Promise<T[]> {
-        const batchAfter = (position: number): Promise<Row[]> =>
-            read((sql) =>
-                sql.all<Row>(
-                    `SELECT rowid AS position, * FROM ${table}
-                     WHERE page_id = ? AND rowid > ? ORDER BY rowid LIMIT ${ROWS_PER_READ}`,
-                    [pageId, position],
-                ),
-            );
         const found: T[] = [];
-        for (let position = 0; ;) {
-            const rows = await batchAfter(position);
+        for await (const rows of source) {
             for (const row of rows) {
                 const record = parse(row, pageId);
                 if (record) found.push(record);
                 else damaged++;
             }
-            if (rows.length < ROWS_PER_READ) return found;
-            position = Number(rows.at(-1)!.position);
         }
+        return found;
     }
     const [strokes, elements, lines] = await Promise.all([
-        records('strokes', readStroke),
-        records('elements', readElement),
-        records('text_lines', readLine),
+        records(rowsOf('strokes', STROKE_COLUMNS, pageId), readStroke),
+        records(rowsOf('elements', '*', pageId), readElement),
+        records(rowsOf('text_lines', '*', pageId), readLine),
     ]);
     return { value: sortContent({ strokes, elements, lines }), damaged };
 }
