@@ -27,10 +27,7 @@ jest.mock('@/services/pdf', () => ({
 }));
 jest.mock('@/features/lecture', () => ({ finishRecording: async () => {} }));
 // The clock is fake, so nothing may wait on it.
-jest.mock('@/services/turns', () => ({
-    ...jest.requireActual('@/services/turns'),
-    nextTurn: async () => {},
-}));
+jest.mock('@/page/paint/nextTask', () => ({ nextTask: async () => {} }));
 
 export async function launch() {
     jest.clearAllTimers();
