@@ -14,6 +14,7 @@ import {
     openTab,
     press,
     row,
+    runSql,
     startWriting,
     stored,
     test,
@@ -116,14 +117,14 @@ test('D2: a failed save shows a lasting notice, and the ink is saved once writes
     page,
 }) => {
     await startWriting(page);
-    const run = (script) => page.evaluate((text) => window.database.script(text), script);
-    await run(
+    await runSql(
+        page,
         "CREATE TRIGGER full BEFORE INSERT ON strokes BEGIN SELECT RAISE(FAIL, 'disk full'); END",
     );
     await (await Glass.of(page)).draw(line({ x: 200, y: 200 }, { x: 400, y: 200 }));
     await expect(page.getByText(/^Not saved/)).toBeVisible();
     expect(await strokesShown(page)).toBe(1);
-    await run('DROP TRIGGER full');
+    await runSql(page, 'DROP TRIGGER full');
     await expect(page.getByText(/^Not saved/)).toBeHidden();
     expect(await stored(page, 'SELECT id FROM strokes')).toHaveLength(1);
 });
@@ -146,10 +147,7 @@ test('a page of real handwriting, written offline three sections deep, is all th
         await newSection(page, name);
         await enter(page, name);
     }
-    await context.setOffline(false);
     await newNote(page);
-    await page.waitForLoadState('networkidle');
-    await context.setOffline(true);
     await press(page, 'Fine');
 
     // One event a stroke carries all of its samples, as a fast pen's does.
@@ -174,6 +172,7 @@ test('a page of real handwriting, written offline three sections deep, is all th
         }
     }, strokes);
     await expect.poll(() => strokesShown(page)).toBe(776);
+    await expect(page.getByRole('alert')).toBeHidden();
 
     await context.setOffline(false);
     await reopen(page, ...folders);

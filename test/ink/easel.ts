@@ -17,7 +17,7 @@ export const marker = (colourToken = 'highlight-yellow', width = 14) => ({
     width,
 });
 
-function pixelsOf(image, ratio) {
+export function pixelsOf(image, ratio) {
     const [width, height] = [image.width(), image.height()];
     const data = image.readPixels(0, 0, {
         width,

@@ -3,10 +3,14 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { PointerSurface } from '@/components/PointerSurface';
 import type { PhoneCall } from './phonePayloads';
 
-/** Mounts the phone's PointerSurface, and stands in for the native code that calls it. */
 export function mountPhoneSurface(onSamples) {
-    const screen = render(<PointerSurface onSamples={onSamples} />);
-    const [manual, hover] = screen.UNSAFE_getByType(GestureDetector).props.gesture.toGestureArray();
+    return phoneSurfaceIn(render(<PointerSurface onSamples={onSamples} />));
+}
+
+/** Stands in for the native code that calls the PointerSurface on a screen. */
+export function phoneSurfaceIn(screen) {
+    const detector = screen.UNSAFE_getByType(PointerSurface).findByType(GestureDetector);
+    const [manual, hover] = detector.props.gesture.toGestureArray();
     const surface = {
         /** An active gesture keeps touches from the rest of the app. */
         isActive: false,

@@ -24,7 +24,7 @@ export async function whenPenLifts(): Promise<void> {
     await penLifted;
 }
 
-/** Runs a painting in slices short enough never to hold up input. All paintings share a slice. */
+/** Runs long work in slices short enough never to hold up input. All such work shares a slice. */
 export async function runSliced(steps: Generator<void>, signal?: AbortSignal): Promise<void> {
     try {
         while (!steps.next().done) {

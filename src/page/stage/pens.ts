@@ -60,7 +60,7 @@ export function createPens(
         if (stroke.nib.tool !== 'highlighter' || stroke.snapDegrees !== null) return;
         if (rest && Math.hypot(at.x - rest.x, at.y - rest.y) * start.zoom < HOLD_RADIUS) return;
         open.rest = at;
-        if (hold !== undefined) clearTimeout(hold);
+        clearTimeout(hold);
         hold = setTimeout(straighten, HOLD_MS);
     };
 
@@ -90,6 +90,7 @@ export function createPens(
             const { stroke, start } = open;
             const { pageId, nib, points, startedAt } = stroke;
             open = null;
+            clearTimeout(hold);
             if (keep && overlaps(inkBounds(nib, points), boundsOfSize(start.slot))) {
                 emit({
                     type: 'stroke',

@@ -1,6 +1,7 @@
 import { sortContent, type PageContent } from '@/page/model/content';
 import { pageIdOf, type Edit } from '@/page/model/edit';
 import { byIndex, type Page } from '@/page/model/page';
+import { runSliced } from '@/page/paint/slices';
 import { read, write } from './connection';
 import {
     elementRow,
@@ -15,8 +16,8 @@ import {
 } from './pageRows';
 import { batches, deleteRows, placeholders, upsertRows, type Sql } from './sql';
 
-// Few enough that decoding one batch never holds up input.
-const ROWS_PER_READ = 100;
+// Each read is a round trip, but its rows arrive in one step that input must wait for.
+const ROWS_PER_READ = 500;
 
 export interface Salvage<T> {
     readonly value: T;
@@ -83,13 +84,15 @@ export async function readContent(pageId: string): Promise<Salvage<PageContent>>
         parse: (row: Row, pageId: string) => T | null,
     ): Promise<T[]> {
         const found: T[] = [];
-        for await (const rows of source) {
+        function* decode(rows: Row[]): Generator<void> {
             for (const row of rows) {
                 const record = parse(row, pageId);
                 if (record) found.push(record);
                 else damaged++;
+                yield;
             }
         }
+        for await (const rows of source) await runSliced(decode(rows));
         return found;
     }
     const [strokes, elements, lines] = await Promise.all([

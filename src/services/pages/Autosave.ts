@@ -17,9 +17,9 @@ export class Autosave {
         private readonly onOutcome: (saved: boolean) => void,
     ) {}
 
-    /** Everything that isn't known to be stored. */
-    get unsaved(): Edit {
-        return [...this.storing, ...this.waiting];
+    /** The edits that aren't known to be stored, in order. The first may already be. */
+    get unsaved(): Edit[] {
+        return [this.storing, squash(this.waiting)].filter((edit) => edit.length > 0);
     }
 
     add(edit: Edit): void {

@@ -83,5 +83,7 @@ export async function saveOpenNotes(): Promise<void> {
 }
 
 export function unsavedEdits(): [noteId: string, edit: Edit][] {
-    return [...held].map(([noteId, note]) => [noteId, note.autosave.unsaved]);
+    return [...held].flatMap(([noteId, note]) =>
+        note.autosave.unsaved.map((edit): [string, Edit] => [noteId, edit]),
+    );
 }

@@ -1,4 +1,4 @@
-import { squash, type Edit } from '@/page/model/edit';
+import type { Edit } from '@/page/model/edit';
 import { saveEdit } from '../database/pages';
 import { saveOpenNotes, unsavedEdits } from './openNotes';
 
@@ -6,16 +6,15 @@ import { saveOpenNotes, unsavedEdits } from './openNotes';
 const STASH = 'unsaved-edits';
 
 function stash(): void {
-    const edits = unsavedEdits().map(([noteId, edit]) => [noteId, squash(edit)]);
     const plain = (_: string, value: unknown): unknown =>
         value instanceof Float32Array ? [...value] : value;
-    localStorage.setItem(STASH, JSON.stringify(edits, plain));
+    localStorage.setItem(STASH, JSON.stringify(unsavedEdits(), plain));
 }
 
 /** Saves open notes as the tab is hidden or closed. Call it once, at launch. */
 export async function saveOnLeaving(): Promise<void> {
     const stashed = JSON.parse(localStorage.getItem(STASH) ?? '[]') as [string, Edit][];
-    for (const [noteId, edit] of stashed) if (edit.length > 0) await saveEdit(noteId, edit);
+    for (const [noteId, edit] of stashed) await saveEdit(noteId, edit);
     localStorage.removeItem(STASH);
 
     addEventListener('pagehide', stash);

@@ -55,7 +55,8 @@ export function useCompose({
         else typist.caret.hide();
     });
     // Loaded ahead of need, so that the first key after choosing a tool isn't lost.
-    useEffect(() => void bundledFonts.load('').catch(reportTextFailure), []);
+    // A failure is reported when the fonts are needed, and not to someone who only writes by hand.
+    useEffect(() => void bundledFonts.load('').catch(() => undefined), []);
     useEffect(() => enterTool(), [tool, document]);
     useEffect(() => () => selection.clear(), [selection]);
     useEffect(() => selection.recolour(colourToken), [selection, colourToken]);

@@ -1,15 +1,28 @@
 // The whole app, with the phone's files in place of the web's, under each phone's preset.
+import { Skia } from '@shopify/react-native-skia';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { useSheets } from '@/components/sheet/sheets';
 import { queryClient } from '@/components/useStored';
 import { mediaPath, fileSize, writeFile } from '@/services/files';
+import { pixelsOf } from './ink/easel';
 import App from '../App';
 import { disk, freshLibrary } from './database';
 import { storage } from './standIns/expo-file-system';
 import { excludedFromBackup } from './standIns/react-native-blob-util';
 import { change, rows } from './study/library';
 import { seedLibrary } from './study/seedLibrary';
+import { BUTTON_HELD, Hand, line, PEN } from './stylus/hand';
+import { android, callsOf, ios } from './stylus/phonePayloads';
+import { phoneSurfaceIn } from './stylus/phoneSurface';
+
+// Skia's native view, which shows the last picture that it was handed.
+const canvasSize = { width: 595, height: 200 };
+const nativeView = Skia.Surface.Make(canvasSize.width, canvasSize.height);
+globalThis.SkiaViewApi = {
+    setJsiProperty: (_id, _name, picture) => nativeView.getCanvas().drawPicture(picture),
+};
+require('react-native').View.prototype.nativeId = 1;
 
 const SOON = { timeout: 20_000, interval: 10 };
 const find = (name) => screen.findByLabelText(name, {}, SOON);
@@ -109,4 +122,50 @@ test('a library that won’t open says so, and is whole on the next try', async 
     disk.onStatement = () => {};
     await press('Try again', 'Library');
     expect(await find(/^Subject 1, 1 note/)).toBeOnTheScreen();
+});
+
+test('a student writes, highlights and erases in the editor, and it is saved on leaving', async () => {
+    render(<App />);
+    await press('Library', 'New notebook');
+    await giveName('Biology');
+    await press(/^Biology, /, 'New note');
+    const canvas = await screen.findByTestId('page-canvas', {}, SOON);
+    await act(async () => fireEvent(canvas, 'layout', { nativeEvent: { layout: canvasSize } }));
+
+    const hand = new Hand();
+    const colourAt = (x, y) => pixelsOf(nativeView.makeImageSnapshot(), 1).at(x, y);
+    const untilShown = (check) => waitFor(check, { ...SOON, interval: 100 });
+    async function draw(actor, from, to) {
+        // The chosen tool reaches the UI runtime with the next frame.
+        await act(
+            () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 50))),
+        );
+        const done = hand.samples.length;
+        const samples = hand.wait(1000).draw(actor, line(from, to)).samples.slice(done);
+        const surface = phoneSurfaceIn(screen);
+        await act(async () =>
+            callsOf(samples, { android: android(), ios }[Platform.OS]).forEach(surface.deliver),
+        );
+    }
+    await untilShown(() => expect(colourAt(100, 50)).toEqual([255, 255, 255]));
+
+    await press('Broad');
+    await draw(PEN, { x: 100, y: 20 }, { x: 100, y: 180 });
+    await draw(PEN, { x: 400, y: 20 }, { x: 400, y: 180 });
+    await press('Highlighter');
+    await draw(PEN, { x: 50, y: 50 }, { x: 200, y: 50 });
+    await untilShown(() => expect(colourAt(150, 50)[2]).toBeLessThan(120));
+    expect(Math.max(...colourAt(100, 50))).toBeLessThan(60);
+
+    // Apple Pencil has no side button.
+    if (Platform.OS === 'ios') await press('Eraser');
+    await draw(BUTTON_HELD, { x: 350, y: 100 }, { x: 450, y: 100 });
+    await untilShown(() => expect(colourAt(400, 50)).toEqual([255, 255, 255]));
+
+    await press('Back');
+    const saved = () => rows('SELECT tool FROM strokes ORDER BY paint_order');
+    await waitFor(
+        async () => expect(await saved()).toEqual([{ tool: 'pen' }, { tool: 'highlighter' }]),
+        SOON,
+    );
 });
