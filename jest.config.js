@@ -31,5 +31,7 @@ const onPhone = (platform) => ({
 module.exports = {
     // Every test runs as iOS, and those named *.phones.test.* run as Android too.
     projects: [onPhone('ios'), { ...onPhone('android'), testMatch: ['**/*.phones.test.ts?(x)'] }],
+    // The default leaves one core idle, which is half of a small machine.
+    maxWorkers: 2,
     testTimeout: 60_000,
 };

@@ -3,7 +3,7 @@ import { radiusAt, type Nib } from '../model/stroke';
 
 // All in pixels, so that a stroke has as much detail as shows and no more.
 const TOLERANCE = 0.12;
-const LEAST_STEP = 0.8;
+const LEAST_STEP = 1;
 const LEAST_RADIUS = 0.4;
 
 /**

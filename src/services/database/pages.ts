@@ -16,8 +16,9 @@ import {
 } from './pageRows';
 import { batches, deleteRows, placeholders, upsertRows, type Sql } from './sql';
 
-// Each read is a round trip, but its rows arrive in one step that input must wait for.
-const ROWS_PER_READ = 500;
+// Enough that the database works on while the editor mounts. The rows arrive in one step, so a
+// page that is fuller still is read in several.
+const ROWS_PER_READ = 4000;
 
 export interface Salvage<T> {
     readonly value: T;

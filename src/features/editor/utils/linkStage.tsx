@@ -8,11 +8,11 @@ import { createStage, type Stage } from '@/page/stage/stage';
 import type { StageLink } from './types';
 
 // Skia installs this, and its own canvas hands pictures over the same way.
-declare const SkiaViewApi: ISkiaViewApi;
+declare const globalThis: { SkiaViewApi: ISkiaViewApi };
 
 /** Starts a stage on the UI runtime. Each frame is a whole picture, which the GPU replays. */
 export function linkStage(setup: StageSetup, hear: (event: StageEvent) => void): StageLink {
-    const views = SkiaViewApi;
+    const views = globalThis.SkiaViewApi;
     const stage = makeMutable<Stage | null>(null);
     const viewId = makeMutable<number | null>(null);
 
