@@ -75,6 +75,34 @@ test('check 4: pen strokes stay fully visible above a highlight, in each colour 
     }
 });
 
+test('H3, H5: a lingering figure of eight is one colour, and is erased without the writing', async ({
+    page,
+}) => {
+    await startWriting(page);
+    const glass = await Glass.of(page);
+    await glass.draw(line({ x: 500, y: 100 }, { x: 500, y: 400 }));
+    const ink = (await inkPicture(page))(500, 250);
+    const eight = Array.from({ length: 41 }, (_, i) => ({
+        x: 400 + 200 * Math.sin((i * Math.PI) / 20),
+        y: 250 + 100 * Math.sin((i * Math.PI) / 10),
+    }));
+    const across = line({ x: 200, y: 250 }, { x: 600, y: 250 });
+    await press(page, 'Highlighter');
+    await glass.draw(eight.toSpliced(20, 0, ...Array(50).fill(eight[20])));
+    await glass.draw(across);
+    const at = await inkPicture(page);
+    const onBand = eight.filter(({ x }) => Math.abs(x - 500) > 4).map(({ x, y }) => at(x, y));
+    expect(new Set(onBand.map(String)).size).toBe(1);
+    expect(onBand[0]).not.toEqual(at(900, 250));
+
+    await press(page, 'Eraser');
+    await press(page, 'Highlights only');
+    await glass.draw(across);
+    const erased = await inkPicture(page);
+    expect([erased(400, 250), erased(500, 250)]).toEqual([at(900, 250), ink]);
+    expect(await strokesShown(page)).toBe(1);
+});
+
 test('pages, undo and the place in a note survive closing the app at once', async ({ page }) => {
     await startWriting(page);
     const number = page.getByTestId('page-number');
