@@ -1,4 +1,11 @@
-import { createContext, runInContext } from 'node:vm';
+import { createContext, Script } from 'node:vm';
+
+const scripts = new Map<string, Script>();
+
+function scriptOf(code) {
+    if (!scripts.has(code)) scripts.set(code, new Script(`(${code})`));
+    return scripts.get(code);
+}
 
 /**
  * Rebuilds a worklet from its compiled code in a fresh context, as the UI runtime does. Plain data
@@ -13,9 +20,11 @@ export function onUiRuntime(worklet, globals) {
                     throw new Error(`${value.name} is not a worklet`);
                 };
             }
-            return runInContext(`(${value.__initData.code})`, context).bind({
-                __closure: copy(value.__closure),
-            });
+            return scriptOf(value.__initData.code)
+                .runInContext(context)
+                .bind({
+                    __closure: copy(value.__closure),
+                });
         }
         if (Array.isArray(value)) return value.map(copy);
         if (value?.constructor !== Object || 'PictureRecorder' in value) return value;

@@ -3,15 +3,16 @@ import { HIGHLIGHT_TOKENS, INK_TOKENS, PAGE_PALETTES } from '@/theme/pagePalette
 import { THEME_NAMES } from '@/theme/themeNames';
 import { contrast, deltaE, rgb } from '../colour';
 import { line } from '../stylus/hand';
-import { marker, openEasel, pen, printOf, unlike } from './easel';
+import { marker, openEasel, printOf, unlike } from './easel';
+import { pen } from './rig';
 
 const across = (y) => line({ x: 10, y }, { x: 190, y });
 const down = (x) => line({ x, y: 5 }, { x, y: 95 });
 
 const GROUNDS = [
     ...THEME_NAMES.map((theme) => [theme, { theme }]),
-    ['a dark slide in light', { theme: 'light', print: printOf('#111111') }],
-    ['a white PDF in dark', { theme: 'dark', print: printOf('white') }],
+    ['a dark slide in light', { theme: 'light', assets: { print: printOf('#111111') } }],
+    ['a white PDF in dark', { theme: 'dark', assets: { print: printOf('white') } }],
 ];
 
 describe.each(GROUNDS)('on %s', (_, ground) => {
@@ -96,7 +97,7 @@ test('holding still straightens a line, levels it within 4°, and leaves a loop 
     expect(level).toEqual([50, 50]);
     expect(sloped).toEqual([50, 70]);
     expect(kept.length).toBeGreaterThan(10);
-    expect(easel.events.filter((type) => type === 'straightened')).toHaveLength(2);
+    expect(easel.events.filter(({ type }) => type === 'straightened')).toHaveLength(2);
 });
 
 test('in any mix, solid ink is unchanged and the tiles match a picture painted from scratch', async () => {

@@ -1,21 +1,27 @@
+import { openRig, pageOf, pen } from '../ink/rig';
 import { ACROSS, STYLUS_CASES, UPRIGHTS } from './cases';
-import { openDesk } from './desk';
 import { BUTTON_HELD, FINGER, Hand, PEN } from './hand';
 import { android, callsOf, ios, unpatched } from './phonePayloads';
 import { mountPhoneSurface } from './phoneSurface';
 import { strokeThrough } from './sheet';
 
-function play(desk, { samples }, platform) {
-    const surface = mountPhoneSurface(desk.feed);
+/** Plays a trace into a fresh editor, as the platform would deliver it. */
+async function play({ samples }, platform, options) {
+    const rig = openRig({ size: { width: 200, height: 150 }, ...options });
+    const surface = mountPhoneSurface(rig.stage.feed);
     for (const call of callsOf(samples, platform)) {
         const { kind, phase, sideButton, eraserEnd } = call.sample;
         // With no button to hold, the user of an Apple Pencil picks the Eraser for that contact.
-        if (platform === ios && kind === 'pen' && phase === 'down') {
-            desk.eraserChosen = sideButton || eraserEnd;
-        }
+        if (platform === ios && kind === 'pen' && phase === 'down')
+            rig.choose(sideButton || eraserEnd ? null : pen());
         surface.deliver(call);
     }
     expect(surface.isActive).toBe(false);
+    await rig.heard();
+    rig.drawFrame();
+    await rig.engine.close();
+    const last = (type) => rig.events.findLast((event) => event.type === type);
+    return { ...rig, scrolled: -last('view').view.y || 0, eraserHeld: !!last('eraserHeld')?.held };
 }
 
 describe.each([
@@ -26,22 +32,21 @@ describe.each([
 ])('%s', (_, platform) => {
     test.each(STYLUS_CASES)('$name', async ({ trace, ink, pencilInk = ink }) => {
         for (const fingerDraws of [true, false]) {
-            const desk = await openDesk({ fingerDraws });
-            play(desk, trace, platform);
+            const rig = await play(trace, platform, { rules: { fingerDraws } });
 
-            expect(desk.ink()).toEqual(platform === ios ? pencilInk : ink);
-            expect(desk).toMatchObject({ view: { x: 0, y: 0 }, eraserHeld: false });
+            expect(rig.ink()).toEqual(platform === ios ? pencilInk : ink);
+            expect([rig.scrolled, rig.eraserHeld]).toEqual([0, false]);
         }
     });
 
     test('S7: a finger either draws or scrolls', async () => {
-        const drawing = await openDesk({ fingerDraws: true });
-        const scrolling = await openDesk({ fingerDraws: false });
-        for (const desk of [drawing, scrolling])
-            play(desk, new Hand().draw(FINGER, ACROSS), platform);
+        const upwards = [...UPRIGHTS[0]].reverse();
+        const trace = new Hand().press(FINGER, upwards).wait(200).lift(FINGER);
+        const drawing = await play(trace, platform, { rules: { fingerDraws: true } });
+        const scrolling = await play(trace, platform, { rules: { fingerDraws: false } });
 
-        expect([drawing.ink(), drawing.view.x]).toEqual([[ACROSS], 0]);
-        expect([scrolling.ink(), scrolling.view.x]).toEqual([[], 160]);
+        expect([drawing.ink(), drawing.scrolled]).toEqual([[upwards], 0]);
+        expect([scrolling.ink(), scrolling.scrolled]).toEqual([[], 80]);
     });
 
     test.each([
@@ -54,22 +59,22 @@ describe.each([
                 { audio: { recordingId: 'lecture', offsetMs: 1000 * i } },
             ),
         );
-        const desk = await openDesk({ fingerDraws: false }, { mode, strokes });
-        const before = desk.content();
+        const before = pageOf(strokes);
+        const rig = await play(new Hand().draw(BUTTON_HELD, ACROSS), platform, {
+            eraserMode: mode,
+            loadPage: async () => before,
+        });
+        expect(rig.ink()).toHaveLength(left);
+        rig.document.undo();
 
-        play(desk, new Hand().draw(BUTTON_HELD, ACROSS), platform);
-        expect(desk.ink()).toHaveLength(left);
-        desk.document.undo();
-
-        expect(desk.content()).toEqual(before);
-        expect(desk.document.canUndo).toBe(false);
+        expect(rig.strokes()).toEqual(before.strokes);
+        expect(rig.document.canUndo).toBe(false);
     });
 });
 
 test.each([PEN, FINGER])('a $kind still writes without the patch', async (actor) => {
-    const desk = await openDesk({ fingerDraws: true });
-    play(desk, new Hand().draw(actor, ACROSS), unpatched);
+    const rig = await play(new Hand().draw(actor, ACROSS), unpatched, {});
 
     // Only the batched samples are lost.
-    expect(desk.ink()).toEqual([[0, 3, 6, 8].map((i) => ACROSS[i])]);
+    expect(rig.ink()).toEqual([[0, 3, 6, 8].map((i) => ACROSS[i])]);
 });

@@ -108,6 +108,18 @@ export const STYLUS_CASES: StylusCase[] = [
         ink: LETTERS,
     },
     {
+        name: 'S6: a palm that bounces twice, and is down again as the pen lands',
+        trace: new Hand()
+            .draw(PALM, PALM_DRIFT)
+            .wait(200)
+            .draw(PALM, PALM_DRIFT)
+            .wait(100)
+            .press(PALM, PALM_DRIFT)
+            .draw(PEN, ACROSS)
+            .lift(PALM),
+        ink: [ACROSS],
+    },
+    {
         name: 'S7: a cancelled touch stores nothing',
         trace: new Hand()
             .press(PALM, PALM_DRIFT)

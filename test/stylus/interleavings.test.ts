@@ -1,10 +1,10 @@
 import fc from 'fast-check';
-import { openDesk } from './desk';
+import { openRig, pageOf, TOP } from '../ink/rig';
 import { BUTTON_HELD, ERASER_END, FINGER, Hand, line, PALM, PEN } from './hand';
 import { strokeThrough } from './sheet';
 
 // The pen keeps to the left and skin to the right, so that any ink shows whose it is.
-const SKIN_SIDE = 100_000;
+const SKIN_SIDE = 300;
 const PALM_SIDE = 2 * SKIN_SIDE;
 
 const steps = fc.array(
@@ -54,33 +54,40 @@ test('any interleaving leaves no stuck state and no ink from a palm, and can be 
             [200, y],
         ]),
     );
-    const check = line({ x: 0, y: 5000 }, { x: 80, y: 5000 });
+    const before = pageOf(strokes);
+    const size = { width: 4 * SKIN_SIDE, height: 1000 };
+    const upwards = (x) => line({ x, y: 900 }, { x, y: 820 });
 
     await fc.assert(
-        fc.asyncProperty(steps, rules, modes, async (script, chosen, mode) => {
-            const desk = await openDesk(chosen, { mode, strokes });
-            const before = desk.content();
+        fc.asyncProperty(steps, rules, modes, async (script, chosen, eraserMode) => {
+            const rig = openRig({ size, rules: chosen, eraserMode, loadPage: async () => before });
             const samples = traceOf(script);
             for (const sample of samples) {
-                desk.feed([sample]);
-                // Scrolling would carry one side's ink to the other.
-                desk.view = { x: 0, y: 0 };
+                rig.stage.feed([sample]);
+                // Zooming would carry one side's ink to the other.
+                rig.engine.show(TOP);
             }
+            await rig.heard();
 
-            expect([desk.isMarking(), desk.viewHeld, desk.eraserHeld]).toEqual([
-                false,
-                false,
-                false,
-            ]);
-            for (const path of desk.ink()) {
+            const said = (...types) => rig.events.filter(({ type }) => types.includes(type));
+            const contacts = said('penDown', 'penUp').map(({ type }) => type);
+            expect(contacts.join('')).toMatch(/^(penDownpenUp)*$/);
+            expect(said('eraserHeld').at(-1)?.held).toBeFalsy();
+            for (const path of rig.ink()) {
                 const sides = new Set(path.map(({ x }) => Math.floor(x / SKIN_SIDE)));
                 expect(chosen.fingerDraws ? [[0], [1]] : [[0]]).toContainEqual([...sides]);
             }
-            desk.feed(new Hand().wait(samples.at(-1).time + 1000).draw(PEN, check).samples);
-            expect(desk.ink().at(-1)).toEqual(check);
 
-            while (desk.document.canUndo) desk.document.undo();
-            expect(desk.content()).toEqual(before);
+            // A finger draws or scrolls by 80 again, and then the pen writes.
+            const hand = new Hand().wait(samples.at(-1).time + 1000).press(FINGER, upwards(400));
+            rig.stage.feed(hand.wait(200).lift(FINGER).wait(1000).draw(PEN, upwards(0)).samples);
+            await rig.heard();
+            const scrolled = upwards(0).map(({ x, y }) => ({ x, y: y + 80 }));
+            const written = chosen.fingerDraws ? [upwards(400), upwards(0)] : [scrolled];
+            expect(rig.ink().slice(-written.length)).toEqual(written);
+
+            while (rig.document.canUndo) rig.document.undo();
+            expect(rig.strokes()).toEqual(before.strokes);
         }),
         { seed: 4, numRuns: 500 },
     );

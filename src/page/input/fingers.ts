@@ -24,20 +24,38 @@ export interface Fingers {
     reject(time: number): void;
 }
 
+/** A touch that is taken back if a pen lands in time. */
+interface Bounce {
+    /** Which grab of the view it was, or null for a mark. */
+    readonly grab: number | null;
+    readonly landed: number;
+    readonly lifted: number;
+}
+
 export function trackFingers(emit: (intent: Intent) => void): Fingers {
     let mark: Mark | null = null;
     let view: ViewGesture | null = null;
-    /** How to take back the touch that last lifted, should a pen land in time. */
-    let bounce: { undo: 'retract' | 'restoreView'; until: number } | null = null;
+    let grabs = 0;
+    /** The touches that lifted in quick succession, latest first. */
+    let bounces: Bounce[] = [];
 
-    const noteBounce = (undo: 'retract' | 'restoreView', landed: number, lifted: number): void => {
-        bounce = { undo, until: Math.min(landed + PALM_LEAD_MS, lifted + PALM_BOUNCE_MS) };
+    const noteBounce = (grab: number | null, landed: number, lifted: number): void => {
+        const follows = bounces.length > 0 && landed - bounces[0]!.lifted <= PALM_BOUNCE_MS;
+        const earlier = follows
+            ? bounces.filter((each) => lifted - each.landed <= PALM_LEAD_MS)
+            : [];
+        bounces = [{ grab, landed, lifted }, ...earlier];
+    };
+
+    const grab = (first: PointerSample): ViewGesture => {
+        grabs++;
+        return grabView(first, emit);
     };
 
     const abandon = (time: number): void => {
         mark?.cancel();
         if (view && view.travel() > 0 && time - view.startTime <= PALM_LEAD_MS) {
-            emit({ type: 'restoreView' });
+            emit({ type: 'restoreView', grabsAgo: 0 });
         }
         view?.drop();
         mark = view = null;
@@ -49,7 +67,7 @@ export function trackFingers(emit: (intent: Intent) => void): Fingers {
         if (second.time - open.first.time > PAIRING_MS && open.extent() > PAIRING_EXTENT) return;
         open.cancel();
         mark = null;
-        view = grabView(open.last(), emit);
+        view = grab(open.last());
         view.land(second);
     };
 
@@ -57,12 +75,10 @@ export function trackFingers(emit: (intent: Intent) => void): Fingers {
         land(sample, draws) {
             // A pointer that lands twice had its lift go missing.
             if (owns(sample.id)) abandon(Infinity);
-            // Only the latest grab of the view can be restored.
-            if (bounce?.undo === 'restoreView') bounce = null;
             if (view) view.land(sample);
             else if (mark) joinMark(mark, sample);
             else if (draws) mark = beginMark(sample, false, emit);
-            else view = grabView(sample, emit);
+            else view = grab(sample);
         },
 
         move(sample) {
@@ -74,13 +90,13 @@ export function trackFingers(emit: (intent: Intent) => void): Fingers {
             if (mark?.first.id === sample.id) {
                 mark.extend(sample);
                 mark.end();
-                noteBounce('retract', mark.first.time, sample.time);
+                noteBounce(null, mark.first.time, sample.time);
                 mark = null;
             } else if (view?.holds(sample.id)) {
                 view.lift(sample);
                 if (!view.isOver()) return;
-                const drifted = view.travel() > 0 && view.travel() <= PALM_DRIFT;
-                if (drifted) noteBounce('restoreView', view.startTime, sample.time);
+                if (view.travel() > PALM_DRIFT) bounces = [];
+                else if (view.travel() > 0) noteBounce(grabs, view.startTime, sample.time);
                 view = null;
             }
         },
@@ -91,8 +107,13 @@ export function trackFingers(emit: (intent: Intent) => void): Fingers {
 
         reject(time) {
             abandon(time);
-            if (bounce && time <= bounce.until) emit({ type: bounce.undo });
-            bounce = null;
+            const isInTime = bounces.length > 0 && time - bounces[0]!.lifted <= PALM_BOUNCE_MS;
+            for (const bounce of isInTime ? bounces : []) {
+                if (time - bounce.landed > PALM_LEAD_MS) break;
+                if (bounce.grab === null) emit({ type: 'retract' });
+                else emit({ type: 'restoreView', grabsAgo: grabs - bounce.grab });
+            }
+            bounces = [];
         },
     };
 }

@@ -165,6 +165,14 @@ describe('a landing pen leaves alone', () => {
         expect(run(hand.draw(PEN, [at(7)])).marks).toEqual(['ink 0-50', 'ink 7-7']);
     });
 
+    test('what a finger drew a while before the palm bounced', () => {
+        const hand = new Hand()
+            .draw(FINGER, [at(0), at(50)])
+            .wait(600)
+            .draw(PALM, [at(90)]);
+        expect(run(hand.draw(PEN, [at(7)])).marks).toEqual(['ink 0-50', 'ink 7-7']);
+    });
+
     test.each([
         ['a long flick', new Hand().draw(FINGER, line(at(0), at(400)))],
         [

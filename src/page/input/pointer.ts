@@ -30,7 +30,7 @@ export type Intent =
     | { type: 'extend'; x: number; y: number; pressure: number }
     | { type: 'end' }
     | { type: 'cancel' }
-    /** Takes back the mark that last ended, which turned out to be a palm's. */
+    /** Takes back a mark that turned out to be a palm's: the last that ended and still stands. */
     | { type: 'retract' }
     /** Fingers take hold of the view, which stops any glide. */
     | { type: 'grabView' }
@@ -38,8 +38,8 @@ export type Intent =
     | { type: 'moveView'; dx: number; dy: number; factor: number; x: number; y: number }
     /** Fingers let go, at a speed in units a millisecond. */
     | { type: 'releaseView'; vx: number; vy: number }
-    /** Puts the view back where it was last grabbed. */
-    | { type: 'restoreView' }
+    /** Puts the view back where it was grabbed. 0 is the latest grab. */
+    | { type: 'restoreView'; grabsAgo: number }
     /** A tap by a finger that doesn't draw. */
     | { type: 'tap'; x: number; y: number }
     | { type: 'hover'; x: number; y: number }
@@ -47,6 +47,9 @@ export type Intent =
     /** The stylus starts or stops asking for the eraser, in the air or on the glass. */
     | { type: 'eraserHeld'; held: boolean }
     | { type: 'stylusSeen' };
+
+/** How many marks, and how many grabs of the view, have to be remembered for taking back. */
+export const MOST_TAKEN_BACK = 32;
 
 export interface InputMachine {
     feed(sample: PointerSample): void;

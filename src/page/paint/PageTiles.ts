@@ -7,7 +7,7 @@ import type { Stroke } from '../model/stroke';
 import { LAYERS, type Layer } from './layers';
 import type { ToneMap } from './marks';
 import { overviewScale, type Survey } from './survey';
-import { Tile, TILE_PIXELS } from './Tile';
+import { Tile, TILE_PIXELS, type Failure } from './Tile';
 import { typesetDamage } from './typeset';
 
 /** Part of a tile's image, and the part of the page that it shows. */
@@ -29,9 +29,30 @@ export class PageTiles {
 
     constructor(
         public page: Page,
-        paper: ToneMap['paper'],
+        tones: ToneMap,
     ) {
-        this.survey = { tones: { paper, pictures: [] }, printMatrix: null };
+        this.survey = { tones, printMatrix: null };
+    }
+
+    get failure(): Failure | null {
+        for (const { failure } of this.tiles.values()) if (failure) return failure;
+        return null;
+    }
+
+    adopt(survey: Survey): void {
+        if (JSON.stringify(survey) === JSON.stringify(this.survey)) return;
+        if (String(survey.printMatrix) !== String(this.survey.printMatrix)) this.spoil(['ground']);
+        this.survey = survey;
+        this.spoil(['highlights', 'ink']);
+    }
+
+    /** Gives a layer's failed tiles another try, since the fault may have passed. */
+    retryFailed(layer: Layer): void {
+        for (const tile of this.tiles.values()) {
+            if (!tile.failure || tile.layer !== layer) continue;
+            tile.spoil(tile.bounds);
+            this.surveyed = undefined;
+        }
     }
 
     covering(region: Bounds, scale: number): Tile[] {

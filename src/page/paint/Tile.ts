@@ -10,6 +10,10 @@ import { runSliced } from './slices';
 
 export const TILE_PIXELS = 512;
 
+export interface Failure {
+    readonly cause: unknown;
+}
+
 /** One square of one layer of a page, at one scale in pixels a point. */
 export class Tile {
     readonly bounds: Bounds;
@@ -19,6 +23,8 @@ export class Tile {
     isPainted = false;
     /** Set while it is being painted. */
     job: AbortController | null = null;
+    /** Why its last painting left something out. */
+    failure: Failure | null = null;
     private readonly pixels: Bounds;
     private damage: Bounds | null;
     /** New topmost strokes, which need only be painted over what is there. */

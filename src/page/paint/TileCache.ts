@@ -1,24 +1,16 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { pageIdOf, type Edit } from '../model/edit';
 import type { Bounds } from '../model/geometry';
-import type { NoteDocument } from '../model/NoteDocument';
-import { forgivingAssets } from './forgivingAssets';
+import { plainTones } from './grounds';
 import { CACHE_BUDGETS } from './ImageCache';
 import { LAYERS } from './layers';
 import type { ToneMap } from './marks';
 import { PageTiles, type Sheet } from './PageTiles';
-import type { PageAssets } from './pictures';
+import { refreshTile, type TileSource } from './refreshTile';
 import { isPenDown } from './slices';
-import { surveyPage, type Look } from './survey';
-import type { Tile } from './Tile';
-
-/** A page in or near the view, with its parts that are in view and a scroll away. */
-export interface Demand {
-    readonly pageId: string;
-    readonly scale: number;
-    readonly visible: Bounds | null;
-    readonly nearby: Bounds | null;
-}
+import type { Look } from './survey';
+import type { Failure } from './Tile';
+import { planTiles, type Demand, type Wanted } from './tilePlan';
 
 export interface TileUpdate {
     /** By page id. Null for a page that has left the cache. */
@@ -31,12 +23,6 @@ export interface TileUpdate {
     readonly marksReady: boolean;
 }
 
-interface Wanted {
-    readonly owner: PageTiles;
-    readonly tile: Tile;
-    readonly visible: boolean;
-}
-
 /** Keeps the tiles in and near the view painted, within a byte budget. */
 export class TileCache {
     private readonly pages = new Map<string, PageTiles>();
@@ -47,15 +33,18 @@ export class TileCache {
     private readonly changed = new Set<string>();
     private retired: SkImage[] = [];
     private repainted: { pageId: string; bounds: Bounds }[] = [];
-    private concealed: ReadonlySet<string> = new Set();
+    /** The pages that were last reported as failing. */
+    private readonly failing = new Set<string>();
 
     constructor(
-        private readonly document: NoteDocument,
-        private readonly assets: PageAssets,
-        private look: Look,
+        private readonly source: TileSource,
         private readonly publish: (update: TileUpdate) => void,
-        private readonly report: (pageId: string, error: unknown) => void,
+        private readonly report: (pageId: string, failure: Failure | null) => void,
     ) {}
+
+    get look(): Look {
+        return this.source.look;
+    }
 
     get bytes(): number {
         return [...this.pages.values()]
@@ -72,9 +61,11 @@ export class TileCache {
     }
 
     tonesOf(pageId: string): ToneMap {
-        return (
-            this.pages.get(pageId)?.survey.tones ?? { paper: this.look.palette.tone, pictures: [] }
-        );
+        return this.pages.get(pageId)?.survey.tones ?? plainTones(this.look.palette);
+    }
+
+    failureOf(pageId: string): Failure | null {
+        return this.pages.get(pageId)?.failure ?? null;
     }
 
     /** While `zooming`, the tiles at hand are stretched and no sharp ones are begun. */
@@ -85,7 +76,9 @@ export class TileCache {
     }
 
     setLook(look: Look): void {
-        this.look = look;
+        const { palette, keepsPdfColours } = this.look;
+        if (look.palette === palette && look.keepsPdfColours === keepsPdfColours) return;
+        this.source.look = look;
         for (const owner of this.pages.values()) {
             owner.surveyed = undefined;
             owner.spoil(LAYERS);
@@ -94,30 +87,32 @@ export class TileCache {
     }
 
     conceal(ids: readonly string[]): void {
-        const touched = new Set([...this.concealed, ...ids].map((id) => id.split('/')[0]));
-        this.concealed = new Set(ids);
+        const touched = new Set([...this.source.concealed, ...ids].map((id) => id.split('/')[0]));
+        this.source.concealed = new Set(ids);
         for (const [pageId, owner] of this.pages) {
-            const { lines = [], elements = [] } = this.document.contentOf(pageId) ?? {};
+            const { lines = [], elements = [] } = this.source.document.contentOf(pageId) ?? {};
             if ([...lines, ...elements].some(({ id }) => touched.has(id))) owner.spoil(['ink']);
         }
         this.work();
     }
 
     follow(edit: Edit): void {
+        const { document, concealed } = this.source;
         for (const change of edit) {
             const pageId = pageIdOf(change);
             this.pages
                 .get(pageId)
-                ?.follow(change, this.document.contentOf(pageId)?.strokes.at(-1), this.concealed);
+                ?.follow(change, document.contentOf(pageId)?.strokes.at(-1), concealed);
         }
     }
 
     /** Starts the most urgent painting, drops what isn't needed, and publishes the result. */
     work(): void {
-        this.plan();
+        this.wanted = planTiles(this.demands, this.ownerOf, this.zooming);
         const isPending = ({ tile }: Wanted): boolean => tile.isStale || tile.job !== null;
         const pendingInView = this.wanted.filter((want) => want.visible && isPending(want));
         this.evict(!this.zooming && pendingInView.length === 0);
+        this.reportRecoveries();
         for (const want of this.wanted) {
             if (!want.tile.isStale || want.tile.job) continue;
             if (
@@ -144,32 +139,12 @@ export class TileCache {
         this.publish({ sheets, retired, repainted, marksReady });
     }
 
-    private plan(): void {
-        const visible: Wanted[] = [];
-        const overviews: Wanted[] = [];
-        const nearby: Wanted[] = [];
-        for (const demand of this.demands) {
-            const page = this.document.page(demand.pageId);
-            if (!page) continue;
-            if (!this.pages.has(page.id))
-                this.pages.set(page.id, new PageTiles(page, this.look.palette.tone));
-            const owner = this.pages.get(page.id)!;
-            const sharp = (region: Bounds | null): Tile[] =>
-                region && !this.zooming ? owner.covering(region, demand.scale) : [];
-            const inView = sharp(demand.visible);
-            for (const tile of inView) visible.push({ owner, tile, visible: true });
-            for (const tile of owner.overview()) overviews.push({ owner, tile, visible: false });
-            for (const tile of sharp(demand.nearby))
-                if (!inView.includes(tile)) nearby.push({ owner, tile, visible: false });
-        }
-        let room = CACHE_BUDGETS.tiles;
-        this.wanted = [...visible, ...overviews, ...nearby].filter(
-            ({ tile, visible: isVisible }) => {
-                room -= tile.isPainted ? tile.bytes : tile.fullBytes;
-                return isVisible || room >= 0;
-            },
-        );
-    }
+    private readonly ownerOf = (pageId: string): PageTiles | undefined => {
+        const page = this.source.document.page(pageId);
+        if (page && !this.pages.has(pageId))
+            this.pages.set(pageId, new PageTiles(page, plainTones(this.look.palette)));
+        return page && this.pages.get(pageId);
+    };
 
     /** Tiles that aren't wanted stand in for missing ones until the view is sharp. */
     private evict(isSharp: boolean): void {
@@ -191,43 +166,28 @@ export class TileCache {
 
     private async paint({ owner, tile }: Wanted, lane: string): Promise<void> {
         const pageId = owner.page.id;
-        const job = new AbortController();
-        const assets = forgivingAssets(this.assets, (error) => this.report(pageId, error));
-        tile.job = job;
+        tile.job = new AbortController();
         this.lanes.add(lane);
-        try {
-            await this.document.load(pageId);
-            owner.surveyed ??= this.resurvey(owner, assets);
-            if (tile.layer === 'ground' || !owner.page.pdfPageRef) await owner.surveyed;
-            const content = await this.document.load(pageId);
-            const scene = {
-                page: owner.page,
-                content: this.document.contentOf(pageId) ?? content,
-                look: this.look,
-                concealed: this.concealed,
-                ...owner.survey,
-            };
-            const changed = tile.isPainted ? tile.staleBounds : tile.bounds;
-            const replaced = await tile.repaint(scene, assets, job.signal);
-            if (replaced) this.retired.push(replaced);
-            this.repainted.push({ pageId, bounds: changed });
+        const outcome = await refreshTile(tile, owner, this.source, tile.job.signal);
+        if (outcome) {
+            if (outcome.replaced) this.retired.push(outcome.replaced);
+            this.repainted.push({ pageId, bounds: outcome.changed });
             this.changed.add(pageId);
-        } catch (error) {
-            tile.giveUp();
-            if (!job.signal.aborted) this.report(pageId, error);
+        }
+        if (tile.failure && !tile.job.signal.aborted) {
+            this.failing.add(pageId);
+            this.report(pageId, tile.failure);
         }
         tile.job = null;
         this.lanes.delete(lane);
         this.work();
     }
 
-    private async resurvey(owner: PageTiles, assets: PageAssets): Promise<void> {
-        const content = await this.document.load(owner.page.id);
-        const survey = await surveyPage({ page: owner.page, content, look: this.look }, assets);
-        if (JSON.stringify(survey) === JSON.stringify(owner.survey)) return;
-        if (String(survey.printMatrix) !== String(owner.survey.printMatrix))
-            owner.spoil(['ground']);
-        owner.survey = survey;
-        owner.spoil(['highlights', 'ink']);
+    private reportRecoveries(): void {
+        for (const pageId of this.failing) {
+            if (this.failureOf(pageId)) continue;
+            this.failing.delete(pageId);
+            this.report(pageId, null);
+        }
     }
 }

@@ -1,8 +1,7 @@
 import { ClipOp, Skia, type SkCanvas } from '@shopify/react-native-skia';
-import type { InkToken } from '@/theme/pagePalette';
-import { inflate, overlaps, rectOf, type Point } from '../model/geometry';
+import { inflate, overlaps, rectOf } from '../model/geometry';
 import { STRIDE } from '../model/points';
-import type { Stroke } from '../model/stroke';
+import { strokesNear, type Stroke } from '../model/stroke';
 import { textOf } from '../text/fonts';
 import { layerColour, toneAt } from './marks';
 import { paintRuling } from './paper';
@@ -97,9 +96,8 @@ export async function withLayer<T>(
 
     if (layer !== 'ground') {
         const tool = layer === 'ink' ? 'pen' : 'highlighter';
-        const reach = inflate(region, 1 / scale);
-        const strokes = content.strokes.filter(
-            (stroke) => stroke.tool === tool && overlaps(stroke.bounds, reach),
+        const strokes = strokesNear(content.strokes, inflate(region, 1 / scale)).filter(
+            (stroke) => stroke.tool === tool,
         );
         const isTypeset =
             layer === 'ink' &&
@@ -107,10 +105,8 @@ export async function withLayer<T>(
         if (!isTypeset && strokes.length === 0) return paintWith(null);
         const text = isTypeset ? textOf(content) : '';
         const fonts = text ? await assets.fonts(text) : null;
-        const inkAt = (token: InkToken, at: Point): string =>
-            look.palette.marks[toneAt(scene.tones, at)][token];
         return paintWith(function* (canvas) {
-            if (isTypeset) paintTypeset(canvas, { ...scene, fonts, inkAt }, region);
+            if (isTypeset) paintTypeset(canvas, { ...scene, fonts, palette: look.palette }, region);
             yield* paintStrokes(canvas, scene, strokes, scale);
         });
     }

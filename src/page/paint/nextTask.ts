@@ -1,4 +1,9 @@
-/** Lets waiting input and frames run. */
+/**
+ * Lets waiting input and frames run. A timer would wait for the next frame, and on Android for the
+ * app to be in front, while an idle callback runs as soon as nothing else is queued.
+ */
 export function nextTask(): Promise<void> {
-    return new Promise((resolve) => setTimeout(resolve, 0));
+    // Node, which runs the tests and benchmarks, has no idle callbacks.
+    const later: (task: () => void) => unknown = globalThis.requestIdleCallback ?? setImmediate;
+    return new Promise((resolve) => later(() => resolve()));
 }

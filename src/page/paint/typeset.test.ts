@@ -10,6 +10,7 @@ import { PLAIN_FORMAT } from '../model/textLine';
 import { placeLines } from '../text/column';
 import { textOf } from '../text/fonts';
 import { createLine } from '../text/lineLists';
+import { plainTones } from './grounds';
 import { paintRuling } from './paper';
 import { paintTypeset, typesetDamage } from './typeset';
 
@@ -43,7 +44,8 @@ function marksOf(paint, regions = WHOLE) {
 async function typeset(parts, regions?, concealed?) {
     const content = { ...EMPTY_CONTENT, ...parts };
     const fonts = await loadFonts(textOf(content));
-    const scene = { page, content, fonts, concealed, inkAt: () => 'black' };
+    const palette = PAGE_PALETTES.light;
+    const scene = { page, content, fonts, concealed, palette, tones: plainTones(palette) };
     return marksOf((canvas, region) => paintTypeset(canvas, scene, region), regions);
 }
 

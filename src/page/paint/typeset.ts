@@ -1,5 +1,5 @@
-import type { SkCanvas } from '@shopify/react-native-skia';
-import type { InkToken } from '@/theme/pagePalette';
+import { ClipOp, type SkCanvas } from '@shopify/react-native-skia';
+import type { InkToken, PagePalette } from '@/theme/pagePalette';
 import type { PageContent } from '../model/content';
 import type { Change } from '../model/edit';
 import { elementBounds, type ElementOf } from '../model/element';
@@ -7,6 +7,7 @@ import {
     boundsOfSize,
     inflate,
     overlaps,
+    rectOf,
     type Bounds,
     type Frame,
     type Point,
@@ -24,6 +25,8 @@ import {
 } from '../text/column';
 import type { Fonts } from '../text/fonts';
 import { paintText, type TextBlock } from '../text/paragraph';
+import { inkAt, inkOver } from './grounds';
+import type { ToneMap } from './marks';
 import { paintOutline } from './outline';
 
 const TABLE_RULE = 0.8;
@@ -39,14 +42,15 @@ export interface TypesetScene {
     readonly fonts: Fonts | null;
     /** Lines and cells whose text an input is showing instead. */
     readonly concealed?: ReadonlySet<string>;
-    /** The token's colour on the ground at a place. */
-    inkAt(token: InkToken, at: Point): string;
+    readonly palette: PagePalette;
+    readonly tones: ToneMap;
 }
 
 function paintShape(canvas: SkCanvas, scene: TypesetScene, shape: ElementOf<'shape'>): void {
     const { kind, width, colourToken } = shape.payload;
     const outline = shapeOutline(kind, shape.frame);
-    paintOutline(canvas, outline, width, scene.inkAt(colourToken, outline[0]![0]!));
+    const colour = inkAt(scene.palette, scene.tones, colourToken, outline[0]![0]!);
+    paintOutline(canvas, outline, width, colour);
 }
 
 /** Each cell's left and top edges, then the table's right and bottom, so that none is doubled. */
@@ -75,19 +79,26 @@ function markerOf({ x, y, height, number }: PlacedLine): TextBlock {
 
 /** Paints the shapes, tables, text boxes and typed lines within `region`. */
 export function paintTypeset(canvas: SkCanvas, scene: TypesetScene, region: Bounds): void {
-    const { page, content, fonts, concealed } = scene;
+    const { page, content, fonts, concealed, palette, tones } = scene;
     const reach = inflate(region, OVERHANG);
 
-    const write = (block: TextBlock, token: InkToken, ground: Point = block): void => {
+    const write = (block: TextBlock, token: InkToken, start: Point = block): void => {
         if (!fonts || !overlaps(boundsOfBlock(block), reach)) return;
-        paintText(canvas, fonts, block, scene.inkAt(token, ground));
+        const area = inflate(boundsOfBlock(block), OVERHANG);
+        const parts = inkOver(palette, tones, token, area, start);
+        for (const { bounds, colour } of parts) {
+            canvas.save();
+            if (parts.length > 1) canvas.clipRect(rectOf(bounds), ClipOp.Intersect, false);
+            paintText(canvas, fonts, block, colour);
+            canvas.restore();
+        }
     };
 
     const paintCells = (element: Worded): void => {
         const { colourToken } = element.payload;
         const cells = fonts ? placeCells(fonts, element) : [];
         if (element.type === 'table') {
-            const colour = scene.inkAt(colourToken, element.frame);
+            const colour = inkAt(palette, tones, colourToken, element.frame);
             paintOutline(canvas, bordersOf(element.frame, cells), TABLE_RULE, colour);
         }
         for (const cell of cells) {

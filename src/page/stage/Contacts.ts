@@ -1,3 +1,4 @@
+import { MOST_TAKEN_BACK } from '../input/pointer';
 import { added, type Edit } from '../model/edit';
 import { newId } from '../model/ids';
 import type { NoteDocument } from '../model/NoteDocument';
@@ -20,7 +21,8 @@ export class Contacts {
     private eraser: PageTool | null = null;
     private gesture: ToolGesture | undefined;
     private editBeforeMark: Edit | undefined;
-    private markEdit: Edit | undefined;
+    /** What each of the last marks did, if anything. Latest first. */
+    private markEdits: (Edit | undefined)[] = [];
 
     constructor(
         private readonly document: NoteDocument,
@@ -38,11 +40,15 @@ export class Contacts {
         const { document } = this;
         switch (event.type) {
             case 'penDown':
-                if (event.down) this.editBeforeMark = document.lastEdit;
-                else
-                    this.markEdit =
-                        document.lastEdit === this.editBeforeMark ? undefined : document.lastEdit;
+                this.editBeforeMark = document.lastEdit;
                 return;
+            case 'penUp': {
+                if (!event.kept) return;
+                const edit =
+                    document.lastEdit === this.editBeforeMark ? undefined : document.lastEdit;
+                this.markEdits = [edit, ...this.markEdits].slice(0, MOST_TAKEN_BACK);
+                return;
+            }
             case 'stroke':
                 return this.addStroke(event.stroke);
             case 'begin':
@@ -61,12 +67,14 @@ export class Contacts {
             case 'end':
             case 'cancel':
                 return this.finish(event.type);
-            case 'retract':
-                if (this.markEdit && this.markEdit === document.lastEdit) document.retract();
+            case 'retract': {
+                const edit = this.markEdits.shift();
+                if (edit && edit === document.lastEdit) document.retract();
+            }
         }
     }
 
-    finish(how: 'end' | 'cancel'): void {
+    private finish(how: 'end' | 'cancel'): void {
         const { gesture } = this;
         this.gesture = undefined;
         gesture?.[how]();

@@ -2,9 +2,11 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 import type { PagePalette } from '@/theme/pagePalette';
 import type { InputRules } from '../input/pointer';
 import type { Bounds, Point } from '../model/geometry';
+import type { Size } from '../model/ruling';
+import type { Slot } from '../model/slots';
 import type { Nib } from '../model/stroke';
 import type { TileUpdate } from '../paint/TileCache';
-import type { Anchor, Size, Slot, View } from './viewport';
+import type { Anchor, View } from './viewport';
 
 // All that crosses between the JS runtime's engine and the UI runtime's stage. It is copied.
 
@@ -26,6 +28,7 @@ export type StageCommand =
     | { type: 'move'; dx: number; dy: number; factor: number; x: number; y: number }
     /** Live strokes up to number `dried` are now in the tiles. */
     | { type: 'tiles'; update: TileUpdate; dried: number }
+    /** The last command. The stage ends any contact, and answers with `closed`. */
     | { type: 'close' };
 
 export interface FinishedStroke {
@@ -39,11 +42,13 @@ export interface FinishedStroke {
 
 export type StageEvent =
     | { type: 'view'; view: View }
-    | { type: 'penDown'; down: boolean }
+    | { type: 'penDown' }
+    /** A contact that isn't `kept` was cancelled. */
+    | { type: 'penUp'; kept: boolean }
     | { type: 'stroke'; stroke: FinishedStroke }
     | { type: 'begin' | 'tap'; pageId: string; at: Point; zoom: number; erase: boolean }
     | { type: 'extend'; path: Point[] }
-    | { type: 'end' | 'cancel' | 'retract' | 'straightened' | 'stylusSeen' }
+    | { type: 'end' | 'cancel' | 'retract' | 'straightened' | 'stylusSeen' | 'closed' }
     | { type: 'eraserHeld'; held: boolean };
 
 /** Shows a frame, in screen units. It asks `paint` for `damage` at least. */

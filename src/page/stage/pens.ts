@@ -1,9 +1,9 @@
 import { boundsOfSize, overlaps, type Bounds, type Point } from '../model/geometry';
+import type { Slot } from '../model/slots';
 import { inkBounds, type Nib } from '../model/stroke';
 import { layerColour, toneAt, type ToneMap } from '../paint/marks';
 import { addSample, dropRuns, isLineLike, type LiveStroke } from './liveStroke';
 import type { StageEvent, StageSetup } from './messages';
-import type { Slot } from './viewport';
 
 const HOLD_MS = 500;
 // In screen units.

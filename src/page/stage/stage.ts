@@ -1,5 +1,5 @@
 import { createInputMachine } from '../input/inputMachine';
-import type { Intent, PointerSample } from '../input/pointer';
+import { MOST_TAKEN_BACK, type Intent, type PointerSample } from '../input/pointer';
 import {
     boundsBetween,
     boundsOfSize,
@@ -8,6 +8,7 @@ import {
     type Bounds,
     type Point,
 } from '../model/geometry';
+import { plainTones } from '../paint/grounds';
 import type { Sheet } from '../paint/PageTiles';
 import { composite, type Ring } from './composite';
 import type { Present, StageCommand, StageEvent, StageSetup } from './messages';
@@ -45,7 +46,8 @@ export function createStage(
     let setup = firstSetup;
     let viewport: Viewport | null = null;
     let reportedView: View | null = null;
-    let grabbedView: View | null = null;
+    /** Latest first. */
+    let grabbedViews: View[] = [];
     let glide: { vx: number; vy: number; time: number } | null = null;
     let contact: { placement: Placement; path: Point[] | null } | null = null;
     let pointer: Point | null = null;
@@ -117,9 +119,9 @@ export function createStage(
                 glide = null;
                 pointer = intent;
                 contact = { placement, path: nib ? null : [] };
-                emit({ type: 'penDown', down: true });
+                emit({ type: 'penDown' });
                 if (!nib) return emit({ type: 'begin', ...start, erase: intent.erase });
-                const tones = sheets[slot.id]?.tones ?? { paper: setup.palette.tone, pictures: [] };
+                const tones = sheets[slot.id]?.tones ?? plainTones(setup.palette);
                 return pens.begin(
                     { nib, setup, slot, tones, zoom: start.zoom, pixelRatio: viewport.pixelRatio },
                     start.at,
@@ -138,10 +140,10 @@ export function createStage(
                 else pens.end(intent.type === 'end');
                 contact = null;
                 pointer = null;
-                return emit({ type: 'penDown', down: false });
+                return emit({ type: 'penUp', kept: intent.type === 'end' });
             case 'grabView':
                 glide = null;
-                grabbedView = viewport.view;
+                grabbedViews = [viewport.view, ...grabbedViews].slice(0, MOST_TAKEN_BACK);
                 return;
             case 'moveView':
                 return show(moved(viewport, intent.dx, intent.dy, intent.factor, intent));
@@ -150,7 +152,7 @@ export function createStage(
                 return show(viewport);
             case 'restoreView':
                 glide = null;
-                return show(withView(viewport, grabbedView ?? viewport.view));
+                return show(withView(viewport, grabbedViews[intent.grabsAgo] ?? viewport.view));
             case 'hover':
             case 'leave':
                 pointer = intent.type === 'hover' ? intent : null;
@@ -191,9 +193,10 @@ export function createStage(
                     spoilPage(pageId, bounds);
                 return pens.dry(command.dried);
             case 'close':
-                pens.end(true);
+                if (contact) act({ type: 'end' });
                 pens.dry(Infinity);
                 viewport = null;
+                return emit({ type: 'closed' });
         }
     };
 

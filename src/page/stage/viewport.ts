@@ -1,19 +1,7 @@
 import { clamp, intersection, boundsOfSize, type Bounds, type Point } from '../model/geometry';
+import type { Size } from '../model/ruling';
+import { PAGE_GAP, type Slot } from '../model/slots';
 import type { Placement } from './pageView';
-
-// The pages lie in one column, each as wide as the column whatever its size in points.
-
-export interface Size {
-    readonly width: number;
-    readonly height: number;
-}
-
-/** A page's size in points, and its top and bottom in column widths. */
-export interface Slot extends Size {
-    readonly id: string;
-    readonly top: number;
-    readonly bottom: number;
-}
 
 /** The column's top left corner and its width, in screen units. */
 export interface View extends Point {
@@ -34,21 +22,11 @@ export interface Anchor extends Point {
     readonly magnification: number;
 }
 
-const PAGE_GAP = 0.02;
 const LEAST_MAGNIFICATION = 0.25;
 const MOST_MAGNIFICATION = 8;
 const MOST_ZOOM = 4;
 /** How much of the screen the last page still fills when scrolled to the end. */
 const END_FILL = 0.4;
-
-export function layOut(pages: readonly (Size & { id: string })[]): Slot[] {
-    let next = 0;
-    return pages.map(({ id, width, height }) => {
-        const top = next;
-        next += height / width + PAGE_GAP;
-        return { id, width, height, top, bottom: next - PAGE_GAP };
-    });
-}
 
 /** The index of the page at a height on screen, or of the nearest one. */
 export function indexAt({ slots, view }: Viewport, y: number): number {

@@ -1,20 +1,8 @@
 import type { PageContent } from '../model/content';
-import { overlaps, type Bounds, type Point } from '../model/geometry';
-import type { Stroke } from '../model/stroke';
+import { overlaps, type Point } from '../model/geometry';
+import { strokesNear, type Stroke } from '../model/stroke';
 import { centreLineOf } from './centreLine';
 import { sweepBetween, sweptSpans, type Sweep } from './sweep';
-
-/** `overlaps` written out, since with no JIT a call for each of 5,000 strokes is most of a move. */
-export function strokesNear(strokes: readonly Stroke[], area: Bounds): Stroke[] {
-    const { left, top, right, bottom } = area;
-    const near: Stroke[] = [];
-    for (let i = 0; i < strokes.length; i++) {
-        const { bounds } = strokes[i]!;
-        if (bounds.top > bottom || bounds.bottom < top) continue;
-        if (bounds.left <= right && bounds.right >= left) near.push(strokes[i]!);
-    }
-    return near;
-}
 
 export function touches(sweep: Sweep, stroke: Stroke): boolean {
     if (!overlaps(sweep.bounds, stroke.bounds)) return false;

@@ -13,7 +13,8 @@ export interface ToolStart {
 
 /** One contact in progress. Points are on the page where it began, and may lie outside it. */
 export interface ToolGesture {
-    extend(path: readonly Point[]): void;
+    /** Whatever comes next waits for a promise that this returns. */
+    extend(path: readonly Point[]): void | Promise<void>;
     end(): void;
     cancel(): void;
 }

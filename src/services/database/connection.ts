@@ -1,5 +1,5 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
-import { takingTurns } from '../turns';
+import { takingTurns } from '@/page/model/turns';
 import { migrate } from './migrations';
 import type { Sql } from './sql';
 

@@ -119,6 +119,16 @@ async function withoutLostAudio(sql: Sql, strokes: Row[]): Promise<Row[]> {
     );
 }
 
+/** A note's paper is that of its first page, so that undo restores both. */
+function followFirstPaper(sql: Sql, noteId: string): Promise<void> {
+    return sql.run(
+        `UPDATE notes SET paper_style = coalesce(
+            (SELECT paper_style FROM pages WHERE note_id = notes.id ORDER BY page_index, id LIMIT 1),
+            paper_style) WHERE id = ?`,
+        [noteId],
+    );
+}
+
 const TABLES = {
     page: 'pages',
     stroke: 'strokes',
@@ -159,6 +169,7 @@ export function saveEdit(noteId: string, edit: Edit): Promise<void> {
         // Pages go last, so that a line that moved off one isn't deleted with it.
         for (const kind of kinds) await upsertRows(sql, TABLES[kind], rows[kind]);
         for (const kind of [...kinds].reverse()) await deleteRows(sql, TABLES[kind], gone[kind]);
+        if (rows.page.length + gone.page.length > 0) await followFirstPaper(sql, noteId);
         for (const ids of batches([...new Set(edit.map(pageIdOf))])) {
             await sql.run(
                 `UPDATE pages SET revision = revision + 1 WHERE id IN (${placeholders(ids.length)})`,

@@ -1,5 +1,5 @@
 import { squash, type Change, type Edit } from '@/page/model/edit';
-import { takingTurns } from '../turns';
+import { takingTurns } from '@/page/model/turns';
 
 const AFTER_LAST_CHANGE_MS = 1000;
 const AT_LEAST_EVERY_MS = 2000;

@@ -3,7 +3,7 @@ import { whenPenLifts } from '@/page/paint/slices';
 import { PAGE_PALETTES } from '@/theme/pagePalette';
 import type { ThemeName } from '@/theme/themeNames';
 import type { PageState } from '../database/pages';
-import { takingTurns } from '../turns';
+import { takingTurns } from '@/page/model/turns';
 import { renderPage } from './renderPage';
 
 const PREVIEW_PIXELS = 360;

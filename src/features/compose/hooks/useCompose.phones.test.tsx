@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { DeviceEventEmitter, Platform, TextInput } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { SheetHost } from '@/components/sheet/SheetHost';
-import { listFiles, MEDIA_FOLDER } from '@/services/files';
+import { fileSize, fileUri, listFiles, MEDIA_FOLDER, writeFile } from '@/services/files';
 import { loadPhoto } from '@/services/photos';
 import { lookOf } from '@/theme/look';
 import { openNote, textByPage } from '@test/compose/note';
@@ -96,6 +96,18 @@ test('a photo comes in without permission, scaled down and set on white', async 
     const { value: image } = await loadPhoto(elements()[0].payload.filePath);
     expect([image.width(), image.height()]).toEqual([2048, 20]);
     expect([...image.readPixels().slice(0, 4)]).toEqual([255, 255, 255, 255]);
+});
+
+test('the picker’s full-size copy of a photo is not left behind', async () => {
+    const { addPhoto, elements } = await openEditor(null);
+    const copy = 'cache/ImagePicker/photo.png';
+    await writeFile(copy, transparentPng(8, 8));
+    Object.assign(photoLibrary, {
+        granted: true,
+        choice: { name: 'photo.png', uri: await fileUri(copy) },
+    });
+    await act(addPhoto);
+    expect([elements().length, await fileSize(copy)]).toEqual([1, null]);
 });
 
 test.each([

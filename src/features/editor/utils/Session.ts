@@ -8,6 +8,7 @@ import { reportActivity } from '@/features/study';
 import { rememberStylus } from '@/features/stylus';
 import type { NoteDocument } from '@/page/model/NoteDocument';
 import type { Look } from '@/page/paint/survey';
+import type { Failure } from '@/page/paint/Tile';
 import type { StageEvent, StageSetup } from '@/page/stage/messages';
 import { PageEngine } from '@/page/stage/PageEngine';
 import type { Anchor } from '@/page/stage/viewport';
@@ -26,7 +27,7 @@ export interface SessionState {
     readonly eraserHeld: boolean;
     readonly showsStrip: boolean;
     /** Why a page can't be shown in full, by page id. */
-    readonly problems: Readonly<Record<string, string>>;
+    readonly problems: Readonly<Record<string, string | undefined>>;
 }
 
 const VIEW_SAVE_MS = 400;
@@ -87,10 +88,7 @@ export class Session {
             send: this.stage.send,
             audioMarkAt: (epochMs) => audioMarkAt(note.id, epochMs),
             snapHighlight: snapToPrint,
-            report: (id, error) => {
-                const cause = error instanceof Error ? error.message : '';
-                this.state.setState(({ problems }) => ({ problems: { ...problems, [id]: cause } }));
-            },
+            report: (id, failure) => this.report(id, failure),
         });
         this.unsubscribe = this.document.subscribe(() => reportActivity('edit'));
         Session.current = this;
@@ -124,6 +122,13 @@ export class Session {
         reportActivity('read');
         clearTimeout(this.viewTimer);
         this.viewTimer = setTimeout(() => this.saveView(), VIEW_SAVE_MS);
+    }
+
+    private report(pageId: string, failure: Failure | null): void {
+        const reason = failure?.cause instanceof Error ? failure.cause.message : '';
+        this.state.setState(({ problems }) => ({
+            problems: { ...problems, [pageId]: failure ? reason : undefined },
+        }));
     }
 
     private saveView(): void {

@@ -36,6 +36,8 @@ export function linkStage(setup: StageSetup, hear: (event: StageEvent) => void):
             scheduleOnUI(() => {
                 'worklet';
                 stage.value?.obey(command);
+                // The stage and `hear` hold each other across two runtimes, which neither collects.
+                if (command.type === 'close') stage.value = null;
             }),
         feed: (samples) => {
             'worklet';

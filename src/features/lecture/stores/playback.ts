@@ -3,7 +3,7 @@ import type { AudioMark } from '@/page/model/stroke';
 import { openPlayer, type Player } from '@/services/audio';
 import { findRecording, type Recording } from '@/services/database/recordings';
 import { mediaPath } from '@/services/files';
-import { takingTurns } from '@/services/turns';
+import { takingTurns } from '@/page/model/turns';
 import { setNotice } from './notice';
 import { recoverRecordings } from './recorder';
 

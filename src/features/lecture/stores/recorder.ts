@@ -9,7 +9,7 @@ import {
     updateRecording,
     type Recording,
 } from '@/services/database/recordings';
-import { takingTurns } from '@/services/turns';
+import { takingTurns } from '@/page/model/turns';
 import { limitReached, recordingAllowance } from '../utils/limits';
 import { saveRecording } from '../utils/saveRecording';
 import { setNotice, type Notice } from './notice';

@@ -1,11 +1,10 @@
 import { ThemeProvider } from '@shopify/restyle';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SheetHost } from '@/components/sheet/SheetHost';
-import { EMPTY_CONTENT } from '@/page/model/content';
-import { NoteDocument } from '@/page/model/NoteDocument';
-import { createPage, paperFormat } from '@/page/model/page';
+import { paperFormat } from '@/page/model/page';
 import { write } from '@/services/database/connection';
 import { createNote, readNote } from '@/services/database/notes';
+import { openNote, saveOpenNotes } from '@/services/pages';
 import { lookOf } from '@/theme/look';
 import { freshLibrary } from '@test/database';
 import { defaultPaper, paperForNewNote } from '../utils/defaultPaper';
@@ -23,17 +22,16 @@ test('paper is set for a page or the note, and Pro paper stays without Pro', asy
         title: 'N',
         formats,
     });
-    const pages = formats.map((format, i) => createPage(id, i, format));
-    const document = new NoteDocument(id, pages, {
-        loadPage: async () => EMPTY_CONTENT,
-        save() {},
-    });
+    const { document, close } = await openNote(id);
     render(
         <ThemeProvider theme={lookOf('light')}>
             <SheetHost />
         </ThemeProvider>,
     );
-    const papers = async () => [...document.pages, await readNote(id)].map((p) => p.paperStyle);
+    const papers = async () => {
+        await saveOpenNotes();
+        return [...document.pages, await readNote(id)].map((p) => p.paperStyle);
+    };
     const choose = async (...labels) => {
         act(() => openPaperSheet(document, document.pages[0]));
         for (const label of labels)
@@ -41,14 +39,15 @@ test('paper is set for a page or the note, and Pro paper stays without Pro', asy
     };
 
     await choose('Grid');
-    expect(await papers()).toEqual(['grid', 'music', 'music']);
+    expect(await papers()).toEqual(['grid', 'music', 'grid']);
     await choose('Whole note', 'Dotted');
     expect(await papers()).toEqual(['dotted', 'dotted', 'dotted']);
     document.undo();
-    expect((await papers()).slice(0, 2)).toEqual(['grid', 'music']);
+    expect(await papers()).toEqual(['grid', 'music', 'grid']);
     await choose('Graph');
     expect(screen.getByTestId('upgrade-sheet')).toBeTruthy();
     expect(document.pages[0].paperStyle).toBe('grid');
+    await close();
 });
 
 test.each([

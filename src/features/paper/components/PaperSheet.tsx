@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { Block, Chip, Label, openSheet, reportIfUnsaved } from '@/components';
+import { Block, Chip, Label, openSheet } from '@/components';
 import { t } from '@/i18n';
 import { changed } from '@/page/model/edit';
 import type { NoteDocument } from '@/page/model/NoteDocument';
 import type { Page, PaperStyle } from '@/page/model/page';
-import { setNotePaper } from '@/services/database/notePaper';
 import { PaperGrid } from './PaperGrid';
 
 const SCOPES = ['thisPage', 'wholeNote'] as const;
@@ -26,7 +25,6 @@ function PaperSheet({ document, page, close }: PaperSheetProps): ReactNode {
         close();
         const others = pages.filter((each) => each.paperStyle !== paperStyle);
         document.commit(others.map((each) => changed('page', each, { paperStyle })));
-        if (scope === 'wholeNote') void reportIfUnsaved(setNotePaper(document.noteId, paperStyle));
     }
 
     return (
