@@ -10,6 +10,12 @@ import { runSliced } from './slices';
 
 export const TILE_PIXELS = 512;
 
+export interface Job {
+    readonly signal: AbortSignal;
+    /** Whether the tile is out of view, and so gives way to the pen. */
+    readonly canWait: () => boolean;
+}
+
 export interface Failure {
     readonly cause: unknown;
 }
@@ -83,7 +89,11 @@ export class Tile {
     }
 
     /** Brings the tile up to `scene`. Resolves with the image that it no longer shows. */
-    async repaint(scene: Scene, assets: PageAssets, signal: AbortSignal): Promise<SkImage | null> {
+    async repaint(
+        scene: Scene,
+        assets: PageAssets,
+        { signal, canWait }: Job,
+    ): Promise<SkImage | null> {
         const { appended, scale, pixels } = this;
         if (!this.isPainted) this.damage = this.bounds;
         if (this.damage) for (const stroke of appended) this.spoil(stroke.bounds);
@@ -116,7 +126,7 @@ export class Tile {
                     canvas.clear(Skia.Color('transparent'));
                 }
                 canvas.scale(scale, scale);
-                if (painting) await runSliced(painting(canvas), signal);
+                if (painting) await runSliced(painting(canvas), signal, canWait);
                 return bitmap.snapshot();
             } finally {
                 bitmap.dispose();

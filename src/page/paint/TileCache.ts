@@ -168,13 +168,16 @@ export class TileCache {
         const pageId = owner.page.id;
         tile.job = new AbortController();
         this.lanes.add(lane);
-        const outcome = await refreshTile(tile, owner, this.source, tile.job.signal);
+        const { signal } = tile.job;
+        const canWait = (): boolean =>
+            !this.wanted.some((want) => want.tile === tile && want.visible);
+        const outcome = await refreshTile(tile, owner, this.source, { signal, canWait });
         if (outcome) {
             if (outcome.replaced) this.retired.push(outcome.replaced);
             this.repainted.push({ pageId, bounds: outcome.changed });
             this.changed.add(pageId);
         }
-        if (tile.failure && !tile.job.signal.aborted) {
+        if (tile.failure && !signal.aborted) {
             this.failing.add(pageId);
             this.report(pageId, tile.failure);
         }

@@ -1,6 +1,7 @@
 import { ClipOp, Skia, type SkCanvas } from '@shopify/react-native-skia';
 import { inflate, overlaps, rectOf } from '../model/geometry';
 import { STRIDE } from '../model/points';
+import { Recent } from '../model/Recent';
 import { strokesNear, type Stroke } from '../model/stroke';
 import { textOf } from '../text/fonts';
 import { layerColour, toneAt } from './marks';
@@ -9,6 +10,7 @@ import type { PageAssets, Patch, PictureRequest } from './pictures';
 import { makePolygon } from './skia';
 import { strokeOutline } from './strokeOutline';
 import { paintPatch, photosOf, type Subject, type Survey } from './survey';
+import type { Polygon } from './types';
 import { paintTypeset } from './typeset';
 
 /** Bottom to top. Highlights come before ink, so they can never cover it. */
@@ -23,6 +25,10 @@ export interface Scene extends Subject, Survey {
 export type Painting = (canvas: SkCanvas) => Generator<void>;
 
 const PIXEL_ROWS_PER_STEP = 64;
+const FEW_STROKES = 128;
+
+// An eraser has the strokes along its edge repainted move after move.
+const recentPolygons = new Recent<Polygon>(FEW_STROKES, (polygon) => polygon.dispose());
 
 function* paintStrokes(
     canvas: SkCanvas,
@@ -33,6 +39,7 @@ function* paintStrokes(
     const paint = Skia.Paint();
     paint.setAntiAlias(true);
     let loaded = '';
+    const areFew = strokes.length <= FEW_STROKES;
     try {
         for (const stroke of strokes) {
             const { points } = stroke;
@@ -40,11 +47,11 @@ function* paintStrokes(
             if (loaded !== tone + stroke.colourToken)
                 paint.setColor(layerColour(scene.look.palette, stroke, tone));
             loaded = tone + stroke.colourToken;
-            const polygon = makePolygon(
-                strokeOutline(stroke, points, scale, 0, points.length / STRIDE),
-            );
+            const make = (): Polygon =>
+                makePolygon(strokeOutline(stroke, points, scale, 0, points.length / STRIDE));
+            const polygon = areFew ? recentPolygons.get(`${scale} ${stroke.id}`, make) : make();
             polygon.fill(canvas, paint);
-            polygon.dispose();
+            if (!areFew) polygon.dispose();
             yield;
         }
     } finally {

@@ -4,8 +4,9 @@ import type { NoteDocument } from '../model/NoteDocument';
 import { forgivingAssets } from './forgivingAssets';
 import type { PageTiles } from './PageTiles';
 import type { PageAssets } from './pictures';
+import { whenSliceHasRoom } from './slices';
 import { surveyPage, type Look } from './survey';
-import type { Tile } from './Tile';
+import type { Job, Tile } from './Tile';
 
 /** What tiles are painted from. It is read as late as can be, since it changes meanwhile. */
 export interface TileSource {
@@ -27,7 +28,7 @@ export async function refreshTile(
     tile: Tile,
     owner: PageTiles,
     source: TileSource,
-    signal: AbortSignal,
+    job: Job,
 ): Promise<{ changed: Bounds; replaced: SkImage | null } | null> {
     const { document } = source;
     const pageId = owner.page.id;
@@ -36,6 +37,7 @@ export async function refreshTile(
         await document.load(pageId);
         owner.surveyed ??= resurvey(owner, source);
         if (tile.layer === 'ground' || !owner.page.pdfPageRef) await owner.surveyed;
+        await whenSliceHasRoom();
         const content = await document.load(pageId);
         const scene = {
             page: owner.page,
@@ -47,7 +49,7 @@ export async function refreshTile(
         if (tile.failure) tile.spoil(tile.bounds);
         const changed = tile.isPainted ? tile.staleBounds : tile.bounds;
         const assets = forgivingAssets(source.assets, (cause) => (failure = { cause }));
-        return { changed, replaced: await tile.repaint(scene, assets, signal) };
+        return { changed, replaced: await tile.repaint(scene, assets, job) };
     } catch (cause) {
         tile.giveUp();
         failure = { cause };

@@ -24,13 +24,34 @@ export async function whenPenLifts(): Promise<void> {
     await penLifted;
 }
 
-/** Runs long work in slices short enough never to hold up input. All such work shares a slice. */
-export async function runSliced(steps: Generator<void>, signal?: AbortSignal): Promise<void> {
+function isSliceOver(): boolean {
+    return performance.now() - sliceStart >= SLICE_MS;
+}
+
+async function nextSlice(): Promise<void> {
+    await nextTask();
+    sliceStart = performance.now();
+}
+
+/** Await it before a step that isn't sliced, so that such steps don't run together. */
+export async function whenSliceHasRoom(): Promise<void> {
+    if (isSliceOver()) await nextSlice();
+}
+
+/**
+ * Runs long work in slices short enough never to hold up input. All such work shares a slice. Work
+ * that `canWait` pauses while the pen is down.
+ */
+export async function runSliced(
+    steps: Generator<void>,
+    signal?: AbortSignal,
+    canWait?: () => boolean,
+): Promise<void> {
     try {
         while (!steps.next().done) {
-            if (performance.now() - sliceStart < SLICE_MS) continue;
-            await nextTask();
-            sliceStart = performance.now();
+            if (!isSliceOver()) continue;
+            if (penLifted && canWait?.()) await penLifted;
+            await nextSlice();
             if (signal?.aborted) throw new Error('Painting was cancelled');
         }
     } finally {

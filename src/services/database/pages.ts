@@ -14,11 +14,8 @@ import {
     strokeRow,
     type Row,
 } from './pageRows';
+import { ROWS_PER_READ } from './rowsPerRead';
 import { batches, deleteRows, placeholders, upsertRows, type Sql } from './sql';
-
-// Enough that the database works on while the editor mounts. The rows arrive in one step, so a
-// page that is fuller still is read in several.
-const ROWS_PER_READ = 4000;
 
 export interface Salvage<T> {
     readonly value: T;
