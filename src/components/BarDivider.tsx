@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { Block } from './Block';
+import { useIsNarrow } from './windowWidth';
 
 export function BarDivider(): ReactNode {
+    if (useIsNarrow()) return null;
     return (
         <Block
             width={1}

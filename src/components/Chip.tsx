@@ -12,14 +12,15 @@ interface ChipProps extends TappableProps {
 export function Chip({ icon, ...props }: ChipProps): ReactNode {
     const ink = props.selected ? 'onAccent' : 'text';
     return (
-        <Tappable justifyContent="center" maxWidth="100%" {...props}>
+        <Tappable justifyContent="center" maxWidth="100%" paddingVertical="xs" {...props}>
             <Block
                 flexDirection="row"
                 alignItems="center"
                 justifyContent="center"
                 gap="xs"
                 paddingHorizontal="sm"
-                paddingVertical="s"
+                minHeight={36}
+                paddingVertical="xs"
                 borderRadius="pill"
                 backgroundColor={props.selected ? 'accent' : 'recessed'}
             >

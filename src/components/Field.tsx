@@ -1,6 +1,6 @@
 import { useContext, type ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { TOUCH_SIZE, TYPEFACES, useColours, useThemeName } from '@/theme';
+import { TEXT_GROWTH, TOUCH_SIZE, TYPEFACES, useColours, useThemeName } from '@/theme';
 import { Block } from './Block';
 import { Glyph, type Icon } from './Glyph';
 import { Label } from './Label';
@@ -49,6 +49,7 @@ export function Field({
                 <Entry
                     aria-label={label}
                     aria-invalid={Boolean(error)}
+                    maxFontSizeMultiplier={TEXT_GROWTH.body}
                     placeholderTextColor={colours.quiet}
                     keyboardAppearance={useThemeName() === 'dark' ? 'dark' : 'light'}
                     style={[ENTRY_STYLE, { color: colours.text }, style]}

@@ -5,9 +5,10 @@ import { useContext, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/i18n';
+import { TEXT_GROWTH } from '@/theme';
 import { Block } from './Block';
 import { IconButton } from './IconButton';
-import { Label } from './Label';
+import { Label, TextGrowth } from './Label';
 
 interface FrameProps {
     title: string;
@@ -15,7 +16,7 @@ interface FrameProps {
     trailing?: ReactNode;
     /** False for a screen that brings its own list, padded by `useBottomClearance`. */
     scroll?: boolean;
-    /** Keeps a form or a list of settings to a readable width on tablets. */
+    /** Keeps a form or a short list to a readable width on tablets. */
     narrow?: boolean;
     children: ReactNode;
 }
@@ -47,7 +48,7 @@ function Frame({
             backgroundColor="screen"
             style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
         >
-            <Block {...column}>{bar}</Block>
+            <TextGrowth value={TEXT_GROWTH.bar}>{bar}</TextGrowth>
             {scroll ? (
                 <ScrollView
                     keyboardShouldPersistTaps="handled"
@@ -77,7 +78,7 @@ export function TabFrame({
     const bar = (
         <Block flexDirection="row" alignItems="center" gap="s" padding="m" paddingBottom="s">
             <Block flex={1}>
-                <Label variant="display" role="heading" maxFontSizeMultiplier={1.5}>
+                <Label variant="display" role="heading">
                     {title}
                 </Label>
                 {subtitle ? <Label variant="detail">{subtitle}</Label> : null}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Switch } from 'react-native';
 import { useColours } from '@/theme';
 import { Block } from './Block';
+import { Captioned } from './Captioned';
 import { Glyph, type Icon } from './Glyph';
 import { Label } from './Label';
 import { Panel } from './Panel';
@@ -33,14 +34,9 @@ export function RowGroup({
     children: ReactNode;
 }): ReactNode {
     return (
-        <Block gap="s">
-            {caption ? (
-                <Label variant="caption" role="heading" paddingLeft="xs">
-                    {caption}
-                </Label>
-            ) : null}
+        <Captioned caption={caption}>
             <Panel>{children}</Panel>
-        </Block>
+        </Captioned>
     );
 }
 

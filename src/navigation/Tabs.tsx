@@ -45,6 +45,8 @@ export function Tabs(): ReactNode {
                 tabBarAccessibilityLabel: t(`launch.tabs.${route.name}`),
                 tabBarLabelPosition: 'below-icon',
                 tabBarLabelStyle: { fontFamily: TYPEFACES.strong, fontSize: 12, lineHeight: 16 },
+                // The bar's height is fixed. iOS magnifies a label on a long press instead.
+                tabBarAllowFontScaling: false,
                 tabBarActiveTintColor: colours.text,
                 tabBarInactiveTintColor: colours.quiet,
                 tabBarStyle: {

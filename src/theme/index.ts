@@ -1,3 +1,3 @@
 export { currentThemeName, useThemeName } from './activeTheme';
 export { coverColour, type ColourRole } from './colours';
-export { TOUCH_SIZE, TYPEFACES, useColours, type Look } from './look';
+export { TEXT_GROWTH, TOUCH_SIZE, TYPEFACES, useColours, type Look } from './look';

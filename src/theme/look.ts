@@ -5,6 +5,9 @@ import type { ThemeName } from './themeNames';
 /** The least size of anything that can be tapped, in points. */
 export const TOUCH_SIZE = 44;
 
+/** How many times its size text may grow with the system's setting. A bar's height is fixed. */
+export const TEXT_GROWTH = { body: 2, title: 1.5, bar: 1.25 } as const;
+
 export const TYPEFACES = {
     regular: 'Figtree_400Regular',
     strong: 'Figtree_600SemiBold',

@@ -29,7 +29,7 @@ export function MenuRow({ icon, note, danger, ...props }: MenuRowProps): ReactNo
             {...props}
         >
             {icon && <Glyph icon={icon} colour={ink} size={20} />}
-            <Label variant="strong" color={ink} numberOfLines={2} flex={1}>
+            <Label variant="strong" color={ink} numberOfLines={3} flex={1}>
                 {props.label}
             </Label>
             {note ? <Label variant="detail">{note}</Label> : null}

@@ -4,7 +4,7 @@ import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/i18n';
-import { TOUCH_SIZE, useColours } from '@/theme';
+import { TEXT_GROWTH, TOUCH_SIZE, useColours } from '@/theme';
 import { Block } from '../Block';
 import { IconButton } from '../IconButton';
 import { Label } from '../Label';
@@ -100,7 +100,14 @@ function TitleBar({ title, onClose }: { title: string; onClose?(): void }): Reac
     return (
         <Block flexDirection="row" alignItems="center" minHeight={TOUCH_SIZE}>
             {onClose && <Block width={TOUCH_SIZE} />}
-            <Label variant="title" role="heading" textAlign="center" numberOfLines={3} flex={1}>
+            <Label
+                variant="title"
+                role="heading"
+                textAlign="center"
+                numberOfLines={3}
+                maxFontSizeMultiplier={TEXT_GROWTH.title}
+                flex={1}
+            >
                 {title}
             </Label>
             {onClose && (

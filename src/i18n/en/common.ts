@@ -1,6 +1,7 @@
 export default {
     back: 'Back',
     cancel: 'Cancel',
+    changesTo: 'Changes to {{next}}',
     close: 'Close',
     create: 'Create',
     delete: 'Delete',

@@ -9,7 +9,7 @@ export default {
     pages_one: '{{count}} page',
     pages_other: '{{count}} pages',
     emptyTitle: 'Your shelf is empty',
-    emptyMessage: 'Tap + to start one for each subject.',
+    emptyMessage: 'Tap + to start a notebook for each subject.',
     emptyFolderTitle: 'Nothing here yet',
     emptyFolderMessage: 'Tap + to write a note, or import slides to write on.',
     newNotebook: 'New notebook',

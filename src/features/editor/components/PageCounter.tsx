@@ -8,19 +8,19 @@ import { insertPaper } from '../utils/pageActions';
 import type { Session } from '../utils/Session';
 
 /** The page number, which opens the page strip. It sits at the left, away from most palms. */
-export function PageCounter({ session, bottom }: { session: Session; bottom: number }): ReactNode {
+export function PageCounter({ session }: { session: Session }): ReactNode {
     const { pages, index } = usePages(session);
     const showsStrip = useStore(session.state, (state) => state.showsStrip);
     return (
         <Block
             position="absolute"
             left={8}
-            bottom={bottom + 8}
+            bottom={8}
             flexDirection="row"
             borderRadius="pill"
             borderWidth={1}
             borderColor="hairline"
-            backgroundColor="card"
+            backgroundColor="screen"
         >
             <Tappable
                 label={t('editor.pages')}

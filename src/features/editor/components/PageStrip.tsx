@@ -55,12 +55,7 @@ export function PageStrip({ session }: { session: Session }): ReactNode {
     const { pages, index: current } = usePages(session);
     const [opensAt] = useState(current);
     return (
-        <Block
-            height={STRIP_HEIGHT}
-            backgroundColor="card"
-            borderTopWidth={1}
-            borderColor="hairline"
-        >
+        <Block height={STRIP_HEIGHT} borderTopWidth={1} borderColor="hairline">
             <FlashList
                 horizontal
                 data={pages}

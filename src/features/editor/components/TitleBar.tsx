@@ -27,7 +27,7 @@ export function TitleBar({ session, note, children }: TitleBarProps): ReactNode 
             content: (close) => <NoteMenu session={session} note={note} close={close} />,
         });
     return (
-        <Block flexDirection="row" alignItems="center" padding="xs">
+        <Block flexDirection="row" alignItems="center" paddingHorizontal="xs">
             <Block flex={1} flexDirection="row" alignItems="center">
                 <BackButton />
                 <Tappable
@@ -36,7 +36,7 @@ export function TitleBar({ session, note, children }: TitleBarProps): ReactNode 
                     justifyContent="center"
                     onPress={() => askForTitle(note)}
                 >
-                    <Label variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+                    <Label variant="strong" numberOfLines={1}>
                         {note.title}
                     </Label>
                 </Tappable>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { BarDivider, Block, reportIfUnsaved, Tappable } from '@/components';
+import { BarDivider, Block, reportIfUnsaved, SizeButtons } from '@/components';
 import { Swatches } from '@/components/Swatches';
 import { SnapToTextSwitch } from '@/features/pdf';
 import { EraserOptions, FingerDrawButton } from '@/features/stylus';
@@ -11,6 +11,8 @@ import { usePages } from '../hooks/usePages';
 import { highlighterChoice, penChoice, WIDTH_NAMES, type WidthName } from '../stores/nibs';
 import type { Session } from '../utils/Session';
 import { ToolRow } from './ToolRow';
+
+const SAMPLE_HEIGHTS = { fine: 2, medium: 4, broad: 8 } as const;
 
 interface NibOptionsProps<Token> {
     choice: Setting<{ colourToken: Token; width: WidthName }>;
@@ -33,27 +35,25 @@ function NibOptions<Token extends ColourToken>({
                 value={nib.colourToken}
                 onChange={(colourToken) => change({ colourToken })}
             />
-            <BarDivider />
-            {withWidths &&
-                WIDTH_NAMES.map((width, rank) => (
-                    <Tappable
-                        key={width}
-                        label={t(`editor.widths.${width}`)}
-                        selected={width === nib.width}
-                        alignItems="center"
-                        justifyContent="center"
-                        borderRadius="l"
-                        backgroundColor={width === nib.width ? 'recessed' : 'clear'}
-                        onPress={() => change({ width })}
-                    >
-                        <Block
-                            width={20}
-                            height={2 * 2 ** rank}
-                            borderRadius="pill"
-                            backgroundColor="text"
-                        />
-                    </Tappable>
-                ))}
+            {withWidths && (
+                <>
+                    <BarDivider />
+                    <SizeButtons
+                        sizes={WIDTH_NAMES}
+                        value={nib.width}
+                        onChange={(width) => change({ width })}
+                        labelOf={(width) => t(`editor.widths.${width}`)}
+                        sampleOf={(width) => (
+                            <Block
+                                width={20}
+                                height={SAMPLE_HEIGHTS[width]}
+                                borderRadius="pill"
+                                backgroundColor="text"
+                            />
+                        )}
+                    />
+                </>
+            )}
         </>
     );
 }
@@ -68,18 +68,27 @@ export function ToolOptions({
 }): ReactNode {
     const tool = useStore(session.state, (state) => state.tool);
     const hasPrint = usePages(session).pages.some((page) => page.pdfPageRef);
-    const takesInk = tool === 'pen' || tool === 'textbox' || tool === 'table' || tool === 'shape';
+    const drawsInInk = tool === 'textbox' || tool === 'table' || tool === 'shape';
     return (
         <ToolRow key={tool}>
-            {takesInk && (
-                <NibOptions choice={penChoice} tokens={INK_TOKENS} withWidths={tool === 'pen'} />
+            {composeBar}
+            {drawsInInk && (
+                <>
+                    <BarDivider />
+                    <NibOptions choice={penChoice} tokens={INK_TOKENS} />
+                </>
             )}
+            {tool === 'pen' && <NibOptions choice={penChoice} tokens={INK_TOKENS} withWidths />}
             {tool === 'highlighter' && (
                 <NibOptions choice={highlighterChoice} tokens={HIGHLIGHT_TOKENS} withWidths />
             )}
-            {tool === 'highlighter' && hasPrint && <SnapToTextSwitch />}
+            {tool === 'highlighter' && hasPrint && (
+                <>
+                    <BarDivider />
+                    <SnapToTextSwitch />
+                </>
+            )}
             {tool === 'eraser' && <EraserOptions />}
-            {composeBar}
             <BarDivider />
             <FingerDrawButton />
         </ToolRow>

@@ -36,6 +36,6 @@ export function EditorScreen({
         );
     }
     if (!note || session?.document.noteId !== noteId)
-        return <Block flex={1} backgroundColor="card" />;
+        return <Block flex={1} backgroundColor="screen" />;
     return <Workspace key={`${noteId} ${pageId}`} session={session} note={note} />;
 }

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
-import { Label } from '@/components';
+import { Captioned, Label } from '@/components';
 import { NotebookCard, NoteCard } from '@/features/library';
 import { t } from '@/i18n';
 import type { Shortcuts } from '@/services/database/shortcuts';
-import { Shelf } from './Shelf';
 
 export function Favourites({ notebooks, notes }: Shortcuts['favourites']): ReactNode {
     return (
-        <Shelf caption={t('home.favourites')}>
+        <Captioned caption={t('home.favourites')}>
             {notebooks.map((notebook) => (
                 <NotebookCard key={notebook.id} notebook={notebook} />
             ))}
@@ -19,6 +18,6 @@ export function Favourites({ notebooks, notes }: Shortcuts['favourites']): React
                     {t('home.noFavourites')}
                 </Label>
             )}
-        </Shelf>
+        </Captioned>
     );
 }

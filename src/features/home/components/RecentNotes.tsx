@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { Label, Tappable } from '@/components';
+import { Captioned, Label, Tappable } from '@/components';
 import { NoteCard, NotePicture } from '@/features/library';
 import { t } from '@/i18n';
 import type { Note } from '@/services/database/notes';
-import { Shelf } from './Shelf';
 
 const PREVIEW = { width: 96, height: 96 };
 
@@ -35,11 +34,11 @@ export function RecentNotes({
 }): ReactNode {
     return (
         <>
-            <Shelf caption={t('home.lastNote')}>
+            <Captioned caption={t('home.lastNote')}>
                 <NoteCard note={last} />
-            </Shelf>
+            </Captioned>
             {earlier.length > 0 && (
-                <Shelf caption={t('home.recent')}>
+                <Captioned caption={t('home.recent')}>
                     <ScrollView
                         horizontal
                         showsHorizontalScrollIndicator={false}
@@ -49,7 +48,7 @@ export function RecentNotes({
                             <RecentTile key={note.id} note={note} />
                         ))}
                     </ScrollView>
-                </Shelf>
+                </Captioned>
             )}
         </>
     );

@@ -15,7 +15,7 @@ export function StreakPill({ days }: { days: number }): ReactNode {
             backgroundColor="recessed"
         >
             <Glyph icon={Flame} colour="accent" size={16} filled={days > 0} />
-            <Label variant="detailStrong" maxFontSizeMultiplier={1.5}>
+            <Label variant="detailStrong">
                 {days > 0 ? t('home.streak', { count: days }) : t('home.noStreak')}
             </Label>
         </Block>

@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { Block, Label } from '@/components';
 import { formatDuration, type Weekday } from '@/features/study';
 import { t } from '@/i18n';
+import { TEXT_GROWTH } from '@/theme';
 
 const TALLEST_BAR = 96;
-const BAR_WIDTH = 10;
+const PILL = { width: 10, borderRadius: 'pill' } as const;
 // So that a first few minutes don't fill the chart.
 const LEAST_SCALE_SECONDS = 15 * 60;
 
@@ -15,6 +16,7 @@ function Bar({ weekday, scale }: { weekday: Weekday; scale: number }): ReactNode
     const emphasis = {
         variant: isToday ? 'caption' : 'small',
         color: isToday ? 'text' : 'quiet',
+        maxFontSizeMultiplier: TEXT_GROWTH.bar,
     } as const;
     return (
         <Block
@@ -26,19 +28,23 @@ function Bar({ weekday, scale }: { weekday: Weekday; scale: number }): ReactNode
             justifyContent="flex-end"
             gap="xs"
         >
-            {seconds > 0 && (
-                <Label {...emphasis} maxFontSizeMultiplier={1.3}>
-                    {minutes || '<1'}
-                </Label>
-            )}
+            {seconds > 0 && <Label {...emphasis}>{minutes || '<1'}</Label>}
             <Block
-                width={BAR_WIDTH}
-                height={BAR_WIDTH + ((TALLEST_BAR - BAR_WIDTH) * seconds) / scale}
-                borderRadius="pill"
-                backgroundColor={seconds === 0 ? 'hairline' : 'accent'}
-                opacity={isToday || seconds === 0 ? 1 : 0.55}
-            />
-            <Label {...emphasis} textTransform="none" letterSpacing={0} maxFontSizeMultiplier={1.3}>
+                {...PILL}
+                height={TALLEST_BAR}
+                justifyContent="flex-end"
+                backgroundColor="recessed"
+            >
+                {seconds > 0 && (
+                    <Block
+                        {...PILL}
+                        height={PILL.width + ((TALLEST_BAR - PILL.width) * seconds) / scale}
+                        backgroundColor="accent"
+                        opacity={isToday ? 1 : 0.55}
+                    />
+                )}
+            </Block>
+            <Label {...emphasis} textTransform="none" letterSpacing={0}>
                 {format(date, 'EEE')}
             </Label>
         </Block>
@@ -49,7 +55,7 @@ function Bar({ weekday, scale }: { weekday: Weekday; scale: number }): ReactNode
 export function WeekChart({ days }: { days: readonly Weekday[] }): ReactNode {
     const scale = Math.max(LEAST_SCALE_SECONDS, ...days.map((day) => day.seconds));
     return (
-        <Block flexDirection="row" minHeight={TALLEST_BAR + 40}>
+        <Block flexDirection="row">
             {days.map((weekday) => (
                 <Bar key={weekday.day} weekday={weekday} scale={scale} />
             ))}

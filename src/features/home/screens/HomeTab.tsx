@@ -3,8 +3,7 @@ import { format } from 'date-fns/format';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { Block, Loaded, Notice, TabFrame, useStored } from '@/components';
+import { Block, Loaded, Notice, TabFrame, useHasTwoColumns, useStored } from '@/components';
 import { startNewNotebook } from '@/features/library';
 import { FocusButton, loadWeek, useToday, type StudyWeek } from '@/features/study';
 import { t } from '@/i18n';
@@ -13,8 +12,6 @@ import { Favourites } from '../components/Favourites';
 import { RecentNotes } from '../components/RecentNotes';
 import { StreakPill } from '../components/StreakPill';
 import { WeekSummary } from '../components/WeekSummary';
-
-const TWO_COLUMNS_FROM = 760;
 
 export function HomeTab(): ReactNode {
     const today = useToday();
@@ -38,7 +35,7 @@ export function HomeTab(): ReactNode {
 }
 
 function Columns({ shortcuts, week }: { shortcuts: Shortcuts; week: StudyWeek }): ReactNode {
-    const { width } = useWindowDimensions();
+    const hasTwoColumns = useHasTwoColumns();
     const lead = <Lead {...shortcuts} />;
     const favourites = shortcuts.hasNotebooks && <Favourites {...shortcuts.favourites} />;
     const study = (
@@ -47,7 +44,7 @@ function Columns({ shortcuts, week }: { shortcuts: Shortcuts; week: StudyWeek })
             <WeekSummary week={week} />
         </Block>
     );
-    if (width < TWO_COLUMNS_FROM) {
+    if (!hasTwoColumns) {
         return (
             <>
                 {lead}

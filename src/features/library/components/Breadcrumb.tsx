@@ -11,6 +11,7 @@ const CRUMB = { variant: 'detail', numberOfLines: 1, style: { maxWidth: 200 } } 
 export function Breadcrumb({ folder, trail }: Pick<Contents, 'folder' | 'trail'>): ReactNode {
     const navigation = useNavigation();
     const scroller = useRef<ScrollView>(null);
+    const showEnd = (): void => scroller.current?.scrollToEnd({ animated: false });
     const crumbs = [
         {
             id: 'library',
@@ -30,7 +31,8 @@ export function Breadcrumb({ folder, trail }: Pick<Contents, 'folder' | 'trail'>
             showsHorizontalScrollIndicator={false}
             style={{ flexGrow: 0 }}
             contentContainerStyle={{ alignItems: 'center', gap: 4 }}
-            onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+            onContentSizeChange={showEnd}
+            onLayout={showEnd}
         >
             {crumbs.map(({ id, name, go }) => (
                 <Fragment key={id}>

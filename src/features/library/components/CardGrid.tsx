@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { Block, IconButton, useBottomClearance } from '@/components';
 import { useColumns } from '../hooks/useColumns';
 
@@ -32,13 +33,14 @@ export function CardGrid<T>({
 }: CardGridProps<T>): ReactNode {
     const columns = useColumns();
     const clearance = useBottomClearance();
+    const padding = { paddingHorizontal: 12, paddingBottom: clearance + ADD_SIZE };
     return (
         <>
             {items.length === 0 ? (
-                <Block flex={1} paddingHorizontal="sm" style={{ paddingBottom: clearance }}>
+                <ScrollView contentContainerStyle={{ ...padding, flexGrow: 1 }}>
                     {header}
                     {empty}
-                </Block>
+                </ScrollView>
             ) : (
                 <FlashList
                     data={items}
@@ -54,10 +56,7 @@ export function CardGrid<T>({
                     ListHeaderComponent={header}
                     // Otherwise a row that is added at the top arrives out of view.
                     maintainVisibleContentPosition={{ disabled: true }}
-                    contentContainerStyle={{
-                        paddingHorizontal: 12,
-                        paddingBottom: clearance + ADD_SIZE,
-                    }}
+                    contentContainerStyle={padding}
                 />
             )}
             <IconButton

@@ -8,7 +8,7 @@ import { ON_COVER } from '@/theme/colours';
 /** A notebook's cover, with its spine and label, or a section's folder. */
 export function FolderPicture({
     folder,
-    height = 64,
+    height = 68,
 }: {
     folder: Folder;
     height?: number;

@@ -18,7 +18,7 @@ export function NoteCard({ note }: { note: Note }): ReactNode {
                 item={{ kind: 'note', id: note.id }}
                 name={note.title}
                 detail={`${changed} · ${t('library.pages', { count: note.pageCount })}`}
-                picture={<NotePicture note={note} width={48} height={64} />}
+                picture={<NotePicture note={note} width={51} height={68} />}
                 favourite={note.favourite}
                 onOpen={() => navigation.navigate('Editor', { noteId: note.id })}
                 onMenu={() => openNoteMenu(note)}

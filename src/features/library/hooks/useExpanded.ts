@@ -1,14 +1,15 @@
 import { useState } from 'react';
 
-/** Which folders of a tree are open, and a function that opens or closes one. */
+/**
+ * Which folders of a tree are open, and a function that opens or closes one. Those in `usually` are
+ * open until the student closes them. It may change, as a fresher outline arrives.
+ */
 export function useExpanded(
-    initial: readonly string[] = [],
+    usually: readonly string[] = [],
 ): [ReadonlySet<string>, (id: string) => void] {
-    const [expanded, setExpanded] = useState(() => new Set(initial));
-    function toggle(id: string): void {
-        const next = new Set(expanded);
-        if (!next.delete(id)) next.add(id);
-        setExpanded(next);
-    }
-    return [expanded, toggle];
+    const [choices, setChoices] = useState<Record<string, boolean>>({});
+    const expanded = new Set(
+        [...usually, ...Object.keys(choices)].filter((id) => choices[id] ?? true),
+    );
+    return [expanded, (id) => setChoices({ ...choices, [id]: !expanded.has(id) })];
 }

@@ -48,6 +48,7 @@ export function HitList({ words, groups }: Findings): ReactNode {
             getItemType={(line) => line.type}
             maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="handled"
+            automaticallyAdjustKeyboardInsets
             keyboardDismissMode="on-drag"
             contentContainerStyle={{ paddingHorizontal: 16, paddingBottom }}
         />

@@ -34,7 +34,7 @@ export function SearchTab(): ReactNode {
     );
 
     return (
-        <TabFrame title={t('search.title')} trailing={toTags} scroll={false} narrow>
+        <TabFrame title={t('search.title')} trailing={toTags} scroll={false}>
             <Block paddingHorizontal="m" paddingVertical="s">
                 <QueryField onQuery={setQuery} />
             </Block>

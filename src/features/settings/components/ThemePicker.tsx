@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Block, Label, reportIfUnsaved, Tappable } from '@/components';
 import { t } from '@/i18n';
+import { TEXT_GROWTH } from '@/theme';
 import { THEME_CHOICES } from '@/theme/activeTheme';
 import { PAGE_PALETTES } from '@/theme/pagePalette';
 import type { ThemeName } from '@/theme/themeNames';
@@ -64,7 +65,7 @@ export function ThemePicker(): ReactNode {
                     <Label
                         variant={choice === chosen ? 'detailStrong' : 'detail'}
                         textAlign="center"
-                        maxFontSizeMultiplier={1.2}
+                        maxFontSizeMultiplier={TEXT_GROWTH.bar}
                     >
                         {t(`settings.themes.${choice}`)}
                     </Label>

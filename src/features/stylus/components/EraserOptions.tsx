@@ -1,15 +1,11 @@
 import Highlighter from 'lucide-react-native/icons/highlighter';
 import type { ReactNode } from 'react';
-import { Block, Chip, reportIfUnsaved, Tappable } from '@/components';
+import { BarDivider, BarToggle, Block, Chip, reportIfUnsaved, SizeButtons } from '@/components';
 import { t } from '@/i18n';
 import { ERASER_MODES, ERASER_SIZES, type EraserSettings } from '@/page/tools/eraser';
 import { eraserSettings } from '../stores/stylusSettings';
 
 const RING_WIDTHS = { small: 10, medium: 18, large: 28 } as const;
-
-function Rule(): ReactNode {
-    return <Block width={1} height={24} marginHorizontal="xs" backgroundColor="hairline" />;
-}
 
 export function EraserOptions(): ReactNode {
     const settings = eraserSettings.useValue();
@@ -18,28 +14,22 @@ export function EraserOptions(): ReactNode {
 
     return (
         <Block flexDirection="row" alignItems="center" gap="xs">
-            {ERASER_SIZES.map((size) => (
-                <Tappable
-                    key={size}
-                    label={t(`stylus.eraser.size.${size}`)}
-                    selected={size === settings.size}
-                    alignItems="center"
-                    justifyContent="center"
-                    borderRadius="l"
-                    backgroundColor={size === settings.size ? 'recessed' : 'clear'}
-                    onPress={() => change({ size })}
-                >
+            <SizeButtons
+                sizes={ERASER_SIZES}
+                value={settings.size}
+                onChange={(size) => change({ size })}
+                labelOf={(size) => t(`stylus.eraser.size.${size}`)}
+                sampleOf={(size) => (
                     <Block
                         width={RING_WIDTHS[size]}
                         height={RING_WIDTHS[size]}
                         borderRadius="pill"
                         borderWidth={1.5}
-                        borderColor="accent"
-                        backgroundColor={size === settings.size ? 'accent' : 'clear'}
+                        borderColor="text"
                     />
-                </Tappable>
-            ))}
-            <Rule />
+                )}
+            />
+            <BarDivider />
             {ERASER_MODES.map((mode) => (
                 <Chip
                     key={mode}
@@ -48,8 +38,8 @@ export function EraserOptions(): ReactNode {
                     onPress={() => change({ mode })}
                 />
             ))}
-            <Rule />
-            <Chip
+            <BarDivider />
+            <BarToggle
                 icon={Highlighter}
                 label={t('stylus.eraser.highlightsOnly')}
                 selected={settings.highlightsOnly}

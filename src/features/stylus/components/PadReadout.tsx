@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Block, Label } from '@/components';
 import { t } from '@/i18n';
 import type { PointerSample } from '@/page/input/pointer';
+import { TEXT_GROWTH } from '@/theme';
 import type { PadReading } from '../utils/TraceRecorder';
 
 function Tile({ caption, value }: { caption: string; value: string | null }): ReactNode {
@@ -17,7 +18,7 @@ function Tile({ caption, value }: { caption: string; value: string | null }): Re
             borderRadius="l"
             backgroundColor="recessed"
         >
-            <Label variant="caption" numberOfLines={1}>
+            <Label variant="caption" numberOfLines={1} maxFontSizeMultiplier={TEXT_GROWTH.bar}>
                 {caption}
             </Label>
             {/* One line always, so that the pad never shifts under the pen. */}
