@@ -1,4 +1,4 @@
-import { button, openTab, press, stored } from './app';
+import { openTab, press, stored } from './app';
 
 const LARGE_FILE_MS = 300_000;
 
@@ -30,10 +30,18 @@ export async function chooseBackup(page, file) {
     );
 }
 
+/** Playwright's own waits back off to half a second, which the bench would count. */
+const untilShown = (page, text) =>
+    page.waitForFunction((wanted) => document.body.textContent.includes(wanted), text, {
+        polling: 25,
+        timeout: LARGE_FILE_MS,
+    });
+
 export async function replaceLibrary(page, file) {
     await chooseBackup(page, file);
-    await button(page, 'Replace library').click({ timeout: LARGE_FILE_MS });
-    await page.getByText('Library restored').waitFor({ timeout: LARGE_FILE_MS });
+    await untilShown(page, 'Replace library');
+    await press(page, 'Replace library');
+    await untilShown(page, 'Library restored');
 }
 
 /** The SHA-256 of every file below one of the app's folders, by its path from there. */

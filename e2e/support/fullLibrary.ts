@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import {
     backToTabs,
     becomePro,
@@ -10,6 +11,7 @@ import {
     newSection,
     press,
     openTab,
+    stored,
 } from './app';
 import { addPhoto, makeJpeg, typedLine } from './compose';
 import { recordUntil } from './lecture';
@@ -61,4 +63,8 @@ export async function makeFullLibrary(page) {
     await press(page, 'Close');
     await backToTabs(page);
     await openTab(page, 'Home');
+    // The PDF's words are indexed in the background, and nothing is written after that.
+    await expect
+        .poll(() => stored(page, 'SELECT 1 FROM pdf_texts'), { timeout: 60_000 })
+        .toHaveLength(2);
 }

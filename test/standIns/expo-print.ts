@@ -8,10 +8,11 @@ import { findChromium } from '../../scripts/programs';
 import { storage } from './expo-file-system';
 
 /** What a test can see of the printer, and do to it. */
-export const printer = { calls: 0, addsBlankPage: false };
+export const printer = { calls: 0, longestHtml: 0, addsBlankPage: false };
 
 export async function printToFileAsync({ html, width, height }) {
     printer.calls++;
+    printer.longestHtml = Math.max(printer.longestHtml, html.length);
     const work = fs.mkdtempSync(path.join(storage.root, 'chromium-'));
     const source = path.join(work, 'sheets.html');
     const blankPage = printer.addsBlankPage ? '<p style="break-before: page">&nbsp;</p>' : '';

@@ -1,8 +1,10 @@
 // The part of zip-archive's API that the app uses, over fflate. Like the native modules it takes
-// paths literally and makes no folder for an archive; like Android it deflates even at level 0.
+// paths literally and makes no folder for an archive; like Android it deflates with zlib even
+// at level 0.
 import fs from 'node:fs';
 import path from 'node:path';
-import { unzipSync, Zip, ZipDeflate } from 'fflate';
+import { deflateRawSync } from 'node:zlib';
+import { unzipSync, Zip, ZipPassThrough } from 'fflate';
 import { storage } from './expo-file-system';
 
 export const NO_COMPRESSION = 0;
@@ -35,7 +37,10 @@ export async function zip(sources, target, level) {
     storage.onChange('zip', plain(target));
     const archive = new Zip((_error, bytes) => fs.appendFileSync(plain(target), bytes));
     await eachWithProgress([sources].flat().map(plain).flatMap(entriesAt), ([name, file]) => {
-        const entry = new ZipDeflate(name, { level });
+        const entry = Object.assign(new ZipPassThrough(name), {
+            compression: 8,
+            process: (bytes) => entry.ondata(null, deflateRawSync(bytes, { level }), true),
+        });
         archive.add(entry);
         entry.push(new Uint8Array(fs.readFileSync(file)), true);
     });
@@ -43,21 +48,15 @@ export async function zip(sources, target, level) {
     return target;
 }
 
-const bytesAt = (source) => new Uint8Array(fs.readFileSync(plain(source)));
-
-export async function listContents(source) {
-    const entries = [];
-    const filter = ({ name, originalSize }) => !entries.push({ path: name, size: originalSize });
-    unzipSync(bytesAt(source), { filter });
-    return entries;
-}
-
 export async function unzip(source, target) {
-    await eachWithProgress(Object.entries(unzipSync(bytesAt(source))), ([name, bytes]) => {
-        const file = path.join(plain(target), name);
-        storage.onChange('unzip', file);
-        fs.mkdirSync(path.dirname(file), { recursive: true });
-        fs.writeFileSync(file, bytes);
-    });
+    await eachWithProgress(
+        Object.entries(unzipSync(new Uint8Array(fs.readFileSync(plain(source))))),
+        ([name, bytes]) => {
+            const file = path.join(plain(target), name);
+            storage.onChange('unzip', file);
+            fs.mkdirSync(path.dirname(file), { recursive: true });
+            fs.writeFileSync(file, bytes);
+        },
+    );
     return target;
 }

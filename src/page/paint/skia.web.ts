@@ -1,7 +1,7 @@
 import { JsiSkImage, type SkCanvas } from '@shopify/react-native-skia';
 import { JsiSkCanvas } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkCanvas';
 import { JsiSkPaint } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkPaint';
-import type { Canvas } from 'canvaskit-wasm';
+import type { Canvas, PathBuilder } from 'canvaskit-wasm';
 import type { Bitmap, Polygon } from './types';
 
 // Straight to CanvasKit: the library's wrappers copy each point three times, and its surfaces are
@@ -11,10 +11,12 @@ export function wrapCanvas(canvas: Canvas): SkCanvas {
     return new JsiSkCanvas(CanvasKit, canvas);
 }
 
+let builder: PathBuilder | undefined;
+
 export function makePolygon(coordinates: readonly number[]): Polygon {
-    const builder = new CanvasKit.PathBuilder();
+    builder ??= new CanvasKit.PathBuilder();
     builder.addPolygon(coordinates as number[], true);
-    const path = builder.detachAndDelete();
+    const path = builder.detach();
     return {
         fill: (canvas, paint) =>
             JsiSkCanvas.fromValue<Canvas>(canvas as JsiSkCanvas).drawPath(

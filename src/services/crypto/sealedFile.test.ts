@@ -4,13 +4,13 @@ import fc from 'fast-check';
 import { childPath, newTempFolder, openFile, readFile } from '@/services/files';
 import { openSealed, writeSealed } from '.';
 
-const SEGMENT = 4 * 2 ** 20;
-const noise = randomFillSync(new Uint8Array(2 * SEGMENT + 5));
+const SEGMENT = 2 ** 19;
+const noise = randomFillSync(new Uint8Array(8 * SEGMENT + 5));
 const same = (a, b) => Buffer.compare(a, b) === 0;
 
 async function seal(plain) {
     const path = childPath(newTempFolder(), 'sealed');
-    const piece = 3_000_001;
+    const piece = 300_001;
     await writeSealed(path, 7, async (append) => {
         for (let at = 0; at < plain.length; at += piece)
             await append(plain.subarray(at, at + piece));

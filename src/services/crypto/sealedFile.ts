@@ -5,10 +5,10 @@ import {
     type ByteSource,
     uint32At,
     uint32Bytes,
-    writeInPieces,
     type Bytes,
     type StoredPath,
 } from '@/services/files';
+import { bulk } from '@/services/files/bulk';
 import { aesGcm } from './aesGcm';
 import { NONCE_BYTES, TAG_BYTES } from './types';
 
@@ -20,13 +20,14 @@ const FORMAT_AT = MAGIC.length;
 const SALT_BYTES = 16;
 const HEADER_BYTES = FORMAT_AT + 4 + SALT_BYTES;
 
-const SEGMENT_BYTES = 4 * 2 ** 20;
+const SEGMENT_BYTES = 2 ** 19;
 const SEAL_BYTES = NONCE_BYTES + TAG_BYTES;
 const SEALED_SEGMENT_BYTES = SEGMENT_BYTES + SEAL_BYTES;
 const BODY_AT = HEADER_BYTES + SEAL_BYTES;
 
-// Enough for several files to be unpacked at once without opening segments again.
-const SEGMENTS_KEPT = 6;
+// Reads mostly run on from the last, so the next segments are opened meanwhile.
+const SEGMENTS_AHEAD = 3;
+const SEGMENTS_KEPT = SEGMENTS_AHEAD + 2;
 
 export class BrokenSealError extends Error {}
 
@@ -78,7 +79,7 @@ export async function writeSealed(
 ): Promise<void> {
     const header = joinBytes([ascii(MAGIC), uint32Bytes(format), getRandomBytes(SALT_BYTES)]);
     const { seal } = await sealerFor(header);
-    await writeInPieces(to, async (write) => {
+    await bulk.writeInPieces(to, async (write) => {
         const plain = new Uint8Array(SEGMENT_BYTES);
         let filled = 0;
         let index = 0;
@@ -133,10 +134,16 @@ function unsealed(file: ByteSource, { open }: Sealer): ByteSource {
             const pieces: Bytes[] = [];
             const end = Math.min(start + length, size);
             for (let at = start; at < end; at += pieces.at(-1)!.length) {
-                const segment = await segmentAt(Math.floor(at / SEGMENT_BYTES));
+                const place = Math.floor(at / SEGMENT_BYTES);
+                const opening = segmentAt(place);
+                for (let next = place + 1; next < count && next <= place + SEGMENTS_AHEAD; next++) {
+                    // A broken one is reported to the read that needs it.
+                    segmentAt(next).catch(() => undefined);
+                }
+                const segment = await opening;
                 pieces.push(segment.subarray(at % SEGMENT_BYTES).subarray(0, end - at));
             }
-            return joinBytes(pieces);
+            return pieces.length === 1 ? pieces[0]! : joinBytes(pieces);
         },
     };
 }

@@ -2,6 +2,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 import type { Page } from '@/page/model/page';
 import { paintPage } from '@/page/paint/painter';
 import type { PageAssets } from '@/page/paint/pictures';
+import type { Subject } from '@/page/paint/survey';
 import type { PagePalette } from '@/theme/pagePalette';
 import { readContent, readPageState } from '../database/pages';
 import { loadFonts } from '../fonts';
@@ -17,12 +18,17 @@ interface RenderOptions {
     readonly signal?: AbortSignal;
 }
 
+/** What the painter needs of a stored page. */
+export async function readSubject(page: Page, palette: PagePalette): Promise<Subject> {
+    const [state, content] = await Promise.all([readPageState(page.id), readContent(page.id)]);
+    const look = { palette, keepsPdfColours: state?.keepsPdfColours ?? false };
+    return { page, content: content.value, look };
+}
+
 /** The stored page as one image, which the caller disposes of. Rejects if it can't be drawn. */
 export async function renderPage(
     page: Page,
     { palette, scale, signal }: RenderOptions,
 ): Promise<SkImage> {
-    const [state, content] = await Promise.all([readPageState(page.id), readContent(page.id)]);
-    const look = { palette, keepsPdfColours: state?.keepsPdfColours ?? false };
-    return paintPage({ page, content: content.value, look }, pageAssets, scale, signal);
+    return paintPage(await readSubject(page, palette), pageAssets, scale, signal);
 }

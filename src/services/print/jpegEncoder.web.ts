@@ -1,29 +1,43 @@
-import { ColorType, type SkImage } from '@shopify/react-native-skia';
-import { JPEG_QUALITY } from './types';
+import { JsiSkImage, type SkImage } from '@shopify/react-native-skia';
+import type { Image } from 'canvaskit-wasm';
+import { callsTo } from '../workerCalls.web';
+import type { JpegReply, JpegRequest } from './jpegWorker';
 
-const SCRIPT = `
-onmessage = ({ data: { pixels, width, height } }) => {
-    const canvas = new OffscreenCanvas(width, height);
-    const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true });
-    context.putImageData(new ImageData(new Uint8ClampedArray(pixels), width), 0, 0);
-    canvas
-        .convertToBlob({ type: 'image/jpeg', quality: ${JPEG_QUALITY / 100} })
-        .then((jpeg) => jpeg.arrayBuffer())
-        .then((bytes) => postMessage(bytes, [bytes]), reportError);
-};`;
+export interface JpegEncoder {
+    /** Copies an opaque image's pixels at once. Call it again only when the last has settled. */
+    encode(image: SkImage): Promise<ArrayBuffer>;
+    close(): void;
+}
 
-/**
- * Copies an opaque image's pixels at once, and encodes them with the browser's encoder in a worker,
- * while the next page is drawn. Ending the worker frees the pixels without waiting for a collection.
- */
-export function encodeJpeg(image: SkImage): Promise<ArrayBuffer> {
-    // In the image's own alpha type, the pixels are copied and not converted.
-    const info = { ...image.getImageInfo(), colorType: ColorType.RGBA_8888 };
-    const pixels = image.readPixels(0, 0, info)!.buffer;
-    const worker = new Worker(`data:text/javascript,${encodeURIComponent(SCRIPT)}`);
-    return new Promise<ArrayBuffer>((resolve, reject) => {
-        worker.onmessage = ({ data }) => resolve(data);
-        worker.onerror = ({ message }) => reject(new Error(message));
-        worker.postMessage({ pixels, width: info.width, height: info.height }, [pixels]);
-    }).finally(() => worker.terminate());
+/** Into `spare` where it is large enough, since fresh memory costs more than the copy. */
+function pixelsOf(image: Image, spare: Uint8Array<ArrayBuffer>): JpegRequest {
+    // In the image's own format, the pixels are copied and not converted.
+    const info = { ...image.getImageInfo(), colorSpace: CanvasKit.ColorSpace.SRGB };
+    const { width, height } = info;
+    const length = width * height * 4;
+    const bytes = spare.length < length ? new Uint8Array(length) : spare;
+    const inWasm = CanvasKit.Malloc(Uint8Array, length);
+    try {
+        bytes.set(image.readPixels(0, 0, info, inWasm)!);
+    } finally {
+        CanvasKit.Free(inWasm);
+    }
+    return { bytes, width, height };
+}
+
+/** The browser's encoder is three times as fast as CanvasKit's, and works off the main thread. */
+export function openJpegEncoder(): JpegEncoder {
+    const worker = callsTo<JpegRequest, JpegReply>(
+        () => new Worker(new URL('./jpegWorker', window.location.href)),
+    );
+    let spare = new Uint8Array();
+    return {
+        async encode(image) {
+            const pixels = pixelsOf(JsiSkImage.fromValue<Image>(image as JsiSkImage), spare);
+            const { bytes, jpeg } = await worker.call(pixels);
+            spare = bytes;
+            return jpeg;
+        },
+        close: worker.stop,
+    };
 }

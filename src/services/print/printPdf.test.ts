@@ -1,5 +1,6 @@
+import { randomFillSync } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
-import { Skia } from '@shopify/react-native-skia';
+import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { cachePath } from '@/services/files';
 import { nativeUri } from '@/services/files/disk';
 import { colourAt, colourGap, readPdf } from '@test/export/poppler';
@@ -60,4 +61,19 @@ it("joins the phone's printed batches into full pages, each of its own size", as
         const block = colourAt(picture, right * 0.3, bottom * 0.3);
         expect(colourGap(block, [255, 255, 255])).toBeLessThan(6);
     });
+});
+
+it('prints pages of photos in smaller batches', async () => {
+    const side = 1400;
+    const format = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque };
+    const noise = Skia.Data.fromBytes(randomFillSync(new Uint8Array(side * side * 4)));
+    const draw = async () =>
+        Skia.Image.MakeImage({ width: side, height: side, ...format }, noise, side * 4);
+    const path = cachePath('photos.pdf');
+
+    await printPdf(path, { title: 'Photos', pages: PAGES.slice(0, 4), draw });
+
+    expect(readPdf(fileURLToPath(nativeUri(path))).sizes).toEqual(SIZES.slice(0, 4));
+    expect(printer.longestHtml).toBeGreaterThan(3e6);
+    expect(printer.longestHtml).toBeLessThan(6e6);
 });

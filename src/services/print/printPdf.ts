@@ -1,11 +1,9 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import { writeInPieces, type StoredPath } from '@/services/files';
+import type { StoredPath } from '@/services/files';
+import { bulk } from '@/services/files/bulk';
 import { PdfJoiner } from './PdfJoiner';
-import { startBatch } from './printBatch';
+import { openPrinter } from './printer';
 import type { PageSize } from './types';
-
-/** A batch crosses to a web view as one string, which has to stay at a few megabytes. */
-const PAGES_PER_BATCH = 8;
 
 export interface PrintJob<Page extends PageSize> {
     readonly title: string;
@@ -14,23 +12,42 @@ export interface PrintJob<Page extends PageSize> {
     draw(page: Page): Promise<SkImage>;
 }
 
+/** Each batch is printed and joined while the next is drawn. */
+async function printPages<Page extends PageSize>(
+    pdf: PdfJoiner,
+    { pages, draw }: PrintJob<Page>,
+): Promise<void> {
+    const printer = openPrinter();
+    const batch: Page[] = [];
+    let joining: Promise<void> | undefined;
+    let joiningEnded: Promise<void> | undefined;
+    try {
+        for (const [index, page] of pages.entries()) {
+            const image = await draw(page);
+            await printer.add(image).finally(() => image.dispose());
+            batch.push(page);
+            if (!printer.isFull() && index < pages.length - 1) continue;
+            await joining;
+            const sizes = batch.splice(0);
+            joining = printer.print().then((sheets) => pdf.add(sheets, sizes));
+            joiningEnded = joining.catch(() => undefined);
+        }
+        await joining;
+    } finally {
+        await joiningEnded;
+        printer.close();
+    }
+}
+
 /** Writes a PDF in which each page has its own size and is filled by its image. */
 export function printPdf<Page extends PageSize>(
     path: StoredPath,
-    { title, pages, draw }: PrintJob<Page>,
+    job: PrintJob<Page>,
 ): Promise<void> {
-    return writeInPieces(path, async (append) => {
+    return bulk.writeInPieces(path, async (append) => {
         const pdf = new PdfJoiner(append);
         await pdf.begin();
-        for (let first = 0; first < pages.length; first += PAGES_PER_BATCH) {
-            const batchPages = pages.slice(first, first + PAGES_PER_BATCH);
-            const batch = startBatch();
-            for (const page of batchPages) {
-                const image = await draw(page);
-                await batch.add(image).finally(() => image.dispose());
-            }
-            await pdf.add(await batch.print(), batchPages);
-        }
-        await pdf.end(title);
+        await printPages(pdf, job);
+        await pdf.end(job.title);
     });
 }

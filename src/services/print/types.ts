@@ -19,9 +19,14 @@ export const SHEET: PageSize = { width: SQUARE, height: 648 };
 
 export const JPEG_QUALITY = 80;
 
-/** What each platform provides: a few images, made into a PDF of one sheet each. */
-export interface PrintBatch {
+export const PAGES_PER_BATCH = 8;
+
+/** What each platform provides. */
+export interface Printer {
     /** Has done with `image` when it resolves. */
     add(image: SkImage): Promise<void>;
+    isFull(): boolean;
+    /** Makes a PDF with a sheet for each image so far, and at once has room for more. */
     print(): Promise<PDFDocument>;
+    close(): void;
 }

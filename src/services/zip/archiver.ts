@@ -1,23 +1,28 @@
-import { listContents, NO_COMPRESSION, subscribe, unzip, zip } from 'react-native-zip-archive';
+import { NO_COMPRESSION, subscribe, unzip, zip } from 'react-native-zip-archive';
 import {
     childPath,
+    fileSize,
     openFile,
     withTempFolder,
     writeInPieces,
-    type Append,
     type ByteSource,
     type StoredPath,
 } from '@/services/files';
 import { destination, nativeUri } from '@/services/files/disk';
-import { CHUNK_BYTES, type Archiver, type OnProgress } from './types';
+import { whenSliceHasRoom } from '@/page/paint/slices';
+import { readDirectory, type PlacedEntry } from './directory';
+import { pour } from './pour';
+import { demand } from './records';
+import { eachRun } from './runs';
+import type { Archiver, OnProgress } from './types';
 
 // The library drops "file://" but decodes nothing.
 const plainPath = (path: StoredPath): string => decodeURIComponent(nativeUri(path));
 
-async function follow(work: Promise<string>, onProgress?: OnProgress): Promise<void> {
+async function follow(work: Promise<string>, onProgress: OnProgress): Promise<void> {
     const subscription = subscribe(({ progress }) => {
         try {
-            onProgress?.(progress);
+            onProgress(progress);
         } catch {
             // Android goes on writing after a cancel, so the work is left to end by itself.
         }
@@ -29,44 +34,58 @@ async function follow(work: Promise<string>, onProgress?: OnProgress): Promise<v
     }
 }
 
-async function pack(
-    from: string | string[],
-    to: StoredPath,
-    onProgress?: OnProgress,
-): Promise<void> {
+async function pack(from: string | string[], to: StoredPath): Promise<void> {
     // Android would add to an archive that is already there.
     const old = destination(to);
     if (old.exists) old.delete();
-    await follow(zip(from, plainPath(to), NO_COMPRESSION), onProgress);
+    await zip(from, plainPath(to), NO_COMPRESSION);
 }
 
-async function pour(source: ByteSource, append: Append, onProgress: OnProgress): Promise<void> {
-    for (let at = 0; at < source.size; at += CHUNK_BYTES) {
-        onProgress(at / source.size);
-        await append(await source.read(at, CHUNK_BYTES));
+/** The library inflates whatever it is given, for as long as there is room on the disk. */
+async function refuseCompressed(
+    archive: ByteSource,
+    entries: readonly PlacedEntry[],
+    onStep: () => void,
+): Promise<void> {
+    for (const entry of entries) {
+        await eachRun(archive, entry, () => {
+            onStep();
+            return whenSliceHasRoom();
+        });
     }
 }
 
 // The library works from file to file only.
 export const archiver: Archiver = {
-    zipFolder: (folder, to, onProgress) => pack(plainPath(folder), to, onProgress),
+    zipFolder: (folder, to) => pack(plainPath(folder), to),
 
     zipFiles: (files, append, onProgress) =>
         withTempFolder(async (folder) => {
             const to = childPath(folder, 'archive.zip');
-            await pack(files.map(plainPath), to, (packed) => onProgress(packed / 2));
-            await pour(await openFile(to), append, (poured) => onProgress((1 + poured) / 2));
+            // Android's progress for a list of files is always 1, so it isn't followed.
+            await pack(files.map(plainPath), to);
+            const archive = await openFile(to);
+            // An archive that a restore would refuse must never pass for a backup.
+            await refuseCompressed(archive, await readDirectory(archive), () => onProgress(0));
+            await pour(archive, append, onProgress);
         }),
 
     async openZip(source, spare, onCopied) {
         await writeInPieces(spare, (append) => pour(source, append, onCopied));
+        const archive = await openFile(spare);
+        const entries = await readDirectory(archive);
         return {
-            async entries() {
-                const entries = await listContents(plainPath(spare));
-                return entries.map(({ path, size }) => ({ name: path, size }));
+            entries,
+            async unzip(folder, onProgress, onFile) {
+                await refuseCompressed(archive, entries, () => onProgress(0));
+                await follow(unzip(plainPath(spare), plainPath(folder)), onProgress);
+                // The library passes over links, and doesn't check its last write to a file.
+                for (const { name, size } of entries) {
+                    const found = await fileSize(childPath(folder, name));
+                    demand(found === size, 'A file is not of its declared size');
+                    onFile(name);
+                }
             },
-            unzip: (folder, onProgress) =>
-                follow(unzip(plainPath(spare), plainPath(folder)), onProgress),
         };
     },
 };

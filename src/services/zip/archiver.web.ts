@@ -1,46 +1,42 @@
-import { configure, Reader, ZipReader, ZipWriter } from '@zip.js/zip.js/lib/zip-core-custom.js';
-import {
-    childPath,
-    fileName,
-    inLanes,
-    listFiles,
-    openFile,
-    writeInPieces,
-    type Append,
-    type ByteSource,
-    type StoredPath,
-} from '@/services/files';
+import { configure, Reader, ZipWriter } from '@zip.js/zip.js/lib/zip-core-custom.js';
+import { childPath, fileName, listFiles, type Append, type StoredPath } from '@/services/files';
+import { bulk } from '@/services/files/bulk';
+import { readDirectory } from './directory';
+import { pour } from './pour';
+import { eachRun } from './runs';
 import { CHUNK_BYTES, type Archiver, type OnProgress } from './types';
 
-// Each read and write is a round trip to another process, so they are few, large and overlapped.
 const CHUNKS_AHEAD = 2;
 configure({ useWebWorkers: false, chunkSize: CHUNK_BYTES });
-
-const readerOf = ({ size, read }: ByteSource): Reader<null> =>
-    Object.assign(new Reader(null), { size, readUint8Array: read });
-
-const streamTo = (append: Append): WritableStream =>
-    new WritableStream({ write: append }, { highWaterMark: CHUNKS_AHEAD });
 
 async function pack(
     entries: readonly { name: string; path: StoredPath }[],
     append: Append,
     onProgress?: OnProgress,
 ): Promise<void> {
-    const writer = new ZipWriter(streamTo(append), { level: 0 });
-    const sources = await Promise.all(entries.map(({ path }) => openFile(path)));
-    for (const [index, { name }] of entries.entries()) {
-        await writer.add(name, readerOf(sources[index]!));
-        onProgress?.((index + 1) / entries.length);
+    const sources = await Promise.all(entries.map(({ path }) => bulk.openFile(path)));
+    const total = sources.reduce((sum, { size }) => sum + size, 0);
+    let packed = 0;
+    const write: Append = (bytes) => {
+        packed += bytes.length;
+        onProgress?.(Math.min(1, packed / total));
+        return append(bytes);
+    };
+    const output = new WritableStream({ write }, { highWaterMark: CHUNKS_AHEAD });
+    const writer = new ZipWriter(output, { level: 0 });
+    for (const { name } of entries) {
+        // Each is let go once it is packed, and its stream with it.
+        const { size, read } = sources.shift()!;
+        await writer.add(name, Object.assign(new Reader(null), { size, readUint8Array: read }));
     }
     await writer.close();
 }
 
 export const archiver: Archiver = {
-    async zipFolder(folder, zip, onProgress) {
+    async zipFolder(folder, zip) {
         const names = (await listFiles(folder)).sort();
         const entries = names.map((name) => ({ name, path: childPath(folder, name) }));
-        await writeInPieces(zip, (append) => pack(entries, append, onProgress));
+        await bulk.writeInPieces(zip, (append) => pack(entries, append));
     },
 
     zipFiles(files, append, onProgress) {
@@ -49,23 +45,18 @@ export const archiver: Archiver = {
     },
 
     async openZip(source) {
-        // Other writers repeat an entry's flags loosely in its own header. The directory decides.
-        const reader = new ZipReader(readerOf(source), { checkLocalDirectory: false });
+        const entries = await readDirectory(source);
         return {
-            async entries() {
-                const entries = await reader.getEntries();
-                return entries.map((entry) => ({
-                    name: entry.filename,
-                    size: entry.uncompressedSize,
-                }));
-            },
-            async unzip(folder, onProgress) {
-                const files = (await reader.getEntries()).filter((entry) => !entry.directory);
-                const unpack = (file: (typeof files)[number]): Promise<void> =>
-                    writeInPieces(childPath(folder, file.filename), async (append) => {
-                        await file.getData(streamTo(append));
-                    });
-                await inLanes(files, unpack, onProgress);
+            entries,
+            async unzip(folder, onProgress, onFile) {
+                for (const entry of entries) {
+                    await bulk.writeInPieces(childPath(folder, entry.name), (append) =>
+                        eachRun(source, entry, (...run) =>
+                            pour(source, append, onProgress, ...run),
+                        ),
+                    );
+                    onFile(entry.name);
+                }
             },
         };
     },

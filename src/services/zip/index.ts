@@ -1,4 +1,4 @@
 import { archiver } from './archiver';
 
 export const { openZip, zipFiles, zipFolder } = archiver;
-export type { OpenZip, ZipEntry } from './types';
+export { BadZipError, type OpenZip } from './types';

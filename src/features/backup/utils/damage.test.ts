@@ -11,7 +11,7 @@ import { BackupTooNewError, DUMP_NAME, isDamage } from './archive';
 
 // From docs/formats.md.
 const BODY_AT = 56;
-const SEALED_SEGMENT = 4 * 2 ** 20 + 28;
+const SEALED_SEGMENT = 2 ** 19 + 28;
 
 let library;
 

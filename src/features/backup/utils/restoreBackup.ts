@@ -5,7 +5,6 @@ import {
     narrowStaged,
     placeStagedMedia,
     replaceWithStaged,
-    stageLibrary,
     type Selection,
 } from '@/services/database/dump';
 import { sweepMedia, withMediaHeld } from '@/services/database/mediaSweep';
@@ -15,7 +14,6 @@ import {
     CACHE_FOLDER,
     childPath,
     fileName,
-    fileSize,
     listFiles,
     MEDIA_FOLDER,
     mediaPath,
@@ -26,13 +24,10 @@ import {
     type PickedDocument,
     type StoredPath,
 } from '@/services/files';
-import { DUMP_NAME, SPACE_PER_BYTE, unpackBackup } from './archive';
 import { finishOpenWork } from './finishOpenWork';
 import { CancelledError, type Job } from './Job';
 import { restoredName } from './restoredName';
-
-// Rows stand in the staged database, the library and its journal, with their indexes.
-const SPACE_PER_DUMP_BYTE = 4;
+import { stageBackup } from './stageBackup';
 
 export interface RestorePlan {
     readonly mode: 'replace' | 'merge';
@@ -45,18 +40,6 @@ export interface RestoredBackup extends RestorePlan {
 
 /** Shown what a sound backup holds. No plan leaves the library alone. */
 export type ChoosePlan = (notebooks: readonly Notebook[]) => Promise<RestorePlan | undefined>;
-
-async function stage(picked: PickedDocument, folder: StoredPath, job: Job): Promise<Notebook[]> {
-    await job.needSpace(SPACE_PER_BYTE * (picked.size ?? 0));
-    const format = await unpackBackup(picked.uri, folder, job);
-
-    const dump = childPath(folder, DUMP_NAME);
-    await job.needSpace(SPACE_PER_DUMP_BYTE * ((await fileSize(dump)) ?? 0));
-    job.begin('checking');
-    const notebooks = await stageLibrary(dump, format, job.advance);
-    await removePath(dump);
-    return notebooks;
-}
 
 /** Moves the staged rows' files in beside the library's. None is overwritten, so none is at risk. */
 async function placeMedia(folder: StoredPath, job: Job): Promise<void> {
@@ -95,7 +78,7 @@ export async function restoreBackup(
 ): Promise<RestoredBackup> {
     try {
         return await withTempFolder(async (folder) => {
-            const notebooks = await stage(picked, folder, job);
+            const notebooks = await stageBackup(picked, folder, job);
             const plan = await choose(notebooks);
             if (!plan) throw new CancelledError();
             await finishOpenWork();

@@ -56,7 +56,7 @@ export async function runExport(item: ItemRef, format: ExportFormat): Promise<vo
             signal: stop.signal,
             onProgress: useProgress.setState,
         });
-        if (!stop.signal.aborted) await shareFile(file, MIME_TYPES[format]);
+        await shareFile(file, MIME_TYPES[format]);
     } catch (error) {
         if (stop.signal.aborted) return;
         showFailure(error instanceof ExportRefusal ? error.message : t('export.failed'));

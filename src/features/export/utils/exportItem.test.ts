@@ -1,21 +1,28 @@
+import { fileURLToPath } from 'node:url';
+import { added } from '@/page/model/edit';
 import { paperFormat } from '@/page/model/page';
 import { createNotebook } from '@/services/database/notebooks';
 import { createNote } from '@/services/database/notes';
 import { listFiles, TEMP_FOLDER } from '@/services/files';
+import { nativeUri } from '@/services/files/disk';
+import { openNote } from '@/services/pages';
 import { PAGE_PALETTES } from '@/theme/pagePalette';
 import { freshLibrary } from '@test/database';
+import { colourAt, readPdf } from '@test/export/poppler';
+import { query } from '@test/sampleLibrary';
 import { storage } from '@test/standIns/expo-file-system';
+import { strokeThrough } from '@test/stylus/sheet';
 import { exportItem } from './exportItem';
 
 const SMALL_PAGE = { ...paperFormat('blank'), width: 50, height: 50 };
 
 let notebookId;
 
-const addNote = () =>
+const addNote = (pageCount = 5) =>
     createNote({
         place: { notebookId, sectionId: null },
         title: 'Cells',
-        formats: Array(5).fill(SMALL_PAGE),
+        formats: Array(pageCount).fill(SMALL_PAGE),
     });
 
 const exportNotebook = (job) =>
@@ -49,6 +56,40 @@ it.each(['pdf', 'zip'])('stops a cancelled %s at once, and leaves no file', asyn
 
     expect(reports).toEqual([1, 2].map((done) => ({ done, total: 10 })));
     expect(await listFiles(TEMP_FOLDER)).toEqual([]);
+});
+
+it('leaves no file when it is cancelled after the last page', async () => {
+    await addNote(1);
+    const stop = new AbortController();
+    const job = { onProgress: () => stop.abort(), signal: stop.signal };
+    await expect(exportNotebook(job)).rejects.toThrow('cancelled');
+    expect(await listFiles(TEMP_FOLDER)).toEqual([]);
+});
+
+it('names a note whose only page is damaged', async () => {
+    await addNote(1);
+    await query("UPDATE pages SET width = 'wide'");
+    await expect(exportNotebook({ format: 'zip' })).rejects.toThrow('Page 1 of “Cells”');
+});
+
+it('shows ink that had not been saved yet, on its own page', async () => {
+    const { document, close } = await openNote(await addNote(3));
+    const pageId = document.pages[1].id;
+    await document.load(pageId);
+    const across = [
+        [5, 25],
+        [45, 25],
+    ];
+    // With the clock stopped, only the export can save it.
+    jest.useFakeTimers();
+    document.commit([added('stroke', strokeThrough(across, { pageId, order: 0, width: 6 }))]);
+    jest.useRealTimers();
+
+    const pdf = readPdf(fileURLToPath(nativeUri(await exportNotebook())));
+
+    const isInked = (page) => colourAt(pdf.picture(page), 25, 25)[0] < 100;
+    expect([1, 2, 3].map(isInked)).toEqual([false, true, false]);
+    await close();
 });
 
 it('leaves no file when the disk fills', async () => {

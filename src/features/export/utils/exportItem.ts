@@ -1,6 +1,9 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { t } from '@/i18n';
 import type { Page } from '@/page/model/page';
+import { nextTask } from '@/page/paint/nextTask';
+import { paintPage } from '@/page/paint/painter';
+import type { Subject } from '@/page/paint/survey';
 import { listPages } from '@/services/database/pages';
 import type { ItemRef } from '@/services/database/place';
 import { walkNotes } from '@/services/database/tree';
@@ -11,9 +14,8 @@ import {
     withTempFolder,
     type StoredPath,
 } from '@/services/files';
-import { renderPage, saveOpenNotes } from '@/services/pages';
+import { pageAssets, readSubject, saveOpenNotes } from '@/services/pages';
 import { printPdf } from '@/services/print';
-import { nextTask } from '@/page/paint/nextTask';
 import { zipFolder } from '@/services/zip';
 import type { PagePalette } from '@/theme/pagePalette';
 import { archivePaths, safeName } from './fileNames';
@@ -38,32 +40,49 @@ interface NoteToPrint {
 
 type Draw = (page: Page) => Promise<SkImage>;
 
+function pageRefusal(title: string, page: number, cause?: unknown): ExportRefusal {
+    return new ExportRefusal(t('export.pageFailed', { title, page }), { cause });
+}
+
+function stopIfCancelled({ signal }: ExportJob): void {
+    if (signal.aborted) throw new Error('The export was cancelled');
+}
+
 async function listNotes(item: ItemRef): Promise<{ name: string; notes: NoteToPrint[] }> {
     const { name, notes: found } = await walkNotes(item);
     const pathOf = archivePaths(t('common.untitled'));
     const notes: NoteToPrint[] = [];
     for (const { note, folders } of found) {
         const path = `${pathOf([...folders, { id: note.id, name: note.title }])}.pdf`;
-        notes.push({ title: note.title, path, pages: await listPages(note.id) });
+        const pages = await listPages(note.id);
+        // Only damage leaves a note with no page.
+        if (pages.length === 0) throw pageRefusal(note.title, 1);
+        notes.push({ title: note.title, path, pages });
     }
     return { name, notes };
 }
 
+/** Draws the notes' pages, which must be asked for in order. */
 function pageDrawer(notes: readonly NoteToPrint[], job: ExportJob): Draw {
     const { palette, signal, onProgress } = job;
-    const total = notes.reduce((sum, note) => sum + note.pages.length, 0);
+    const queue = notes.flatMap((note) => note.pages);
     let done = 0;
+    let reading: Promise<Subject> | undefined;
     return async (page) => {
         await nextTask();
-        if (signal.aborted) throw new Error('The export was cancelled');
+        stopIfCancelled(job);
         try {
-            const image = await renderPage(page, { palette, scale: PIXELS_PER_POINT, signal });
-            onProgress({ done: ++done, total });
+            const subject = await (reading ?? readSubject(page, palette));
+            // The next page's rows are read while this one is painted, and fail in their own turn.
+            const next = queue[done + 1];
+            reading = next && readSubject(next, palette);
+            reading?.catch(() => undefined);
+            const image = await paintPage(subject, pageAssets, PIXELS_PER_POINT, signal);
+            onProgress({ done: ++done, total: queue.length });
             return image;
         } catch (cause) {
             const { title, pages } = notes.find((note) => note.pages.includes(page))!;
-            const where = { title, page: pages.indexOf(page) + 1 };
-            throw new ExportRefusal(t('export.pageFailed', where), { cause });
+            throw pageRefusal(title, pages.indexOf(page) + 1, cause);
         }
     };
 }
@@ -90,6 +109,7 @@ export async function exportItem(job: ExportJob): Promise<StoredPath> {
         if (job.format === 'zip') await printZip(file, notes, draw);
         else
             await printPdf(file, { title: name, pages: notes.flatMap(({ pages }) => pages), draw });
+        stopIfCancelled(job);
         return file;
     } catch (error) {
         await removePath(folder);

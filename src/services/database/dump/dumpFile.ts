@@ -1,13 +1,6 @@
 import * as v from 'valibot';
-import {
-    fileSize,
-    joinBytes,
-    openFile,
-    uint32At,
-    uint32Bytes,
-    type Bytes,
-    type StoredPath,
-} from '@/services/files';
+import { joinBytes, uint32At, uint32Bytes, type Bytes, type StoredPath } from '@/services/files';
+import { bulk } from '@/services/files/bulk';
 import type { SqlValue } from '../sql';
 
 // A dump is a run of blocks: two lengths, JSON, then the blobs that the JSON leaves out.
@@ -69,9 +62,7 @@ export async function readBlocks(
     dump: StoredPath,
     take: (block: RowBlock, fraction: number) => Promise<void>,
 ): Promise<void> {
-    const size = await fileSize(dump);
-    if (size === null) throw new InvalidBackupError('There is no dump');
-    const { read } = await openFile(dump);
+    const { size, read } = await bulk.openFile(dump);
     const exactly = async (start: number, length: number): Promise<Bytes> => {
         if (length <= MOST_BLOCK_BYTES && start + length <= size) return read(start, length);
         throw new InvalidBackupError('A block of rows has the wrong length');

@@ -1,4 +1,5 @@
-import { writeInPieces, type StoredPath } from '@/services/files';
+import type { StoredPath } from '@/services/files';
+import { bulk } from '@/services/files/bulk';
 import { read } from '../connection';
 import { isMediaPath, mediaRefs, type RowFilter } from '../mediaRefs';
 import type { Sql, SqlValue } from '../sql';
@@ -46,7 +47,7 @@ export function dumpLibrary(
     return read(async (sql) => {
         const tables = await describeTables(sql);
         const filter = selectedRows(tables, selection);
-        await writeInPieces(to, async (append) => {
+        await bulk.writeInPieces(to, async (append) => {
             for (const [index, table] of tables.entries()) {
                 await eachBlock(sql, table, filter, (block) => {
                     onBlock(index / tables.length);

@@ -69,7 +69,8 @@ export async function stageLibrary(
 ): Promise<Notebook[]> {
     await discardStaged();
     return withStaged(async (sql) => {
-        await sql.script('BEGIN');
+        // Ids are random, so their indexes are written all over. The size is in KB.
+        await sql.script('PRAGMA cache_size = -32000; BEGIN');
         await migrate(sql, format);
         const dumpedTables = await describeTables(sql);
         await readBlocks(dump, async (block, fraction) => {

@@ -1,0 +1,68 @@
+// The page's own reads and writes are each a round trip to another process, through fresh buffers.
+// A stream that stays open, and a worker that writes directly, cost a quarter as much.
+import type { DocumentPickerAsset } from 'expo-document-picker';
+import { takingTurns } from '@/page/model/turns';
+import { callsTo } from '../workerCalls.web';
+import type { Bulk } from './bulk';
+import type { WriteRequest } from './bulkWorker';
+import { blobAt } from './disk.web';
+import type { ByteSource } from './types';
+
+const WRITES_AHEAD = 4;
+
+const writer = callsTo<WriteRequest, unknown>(
+    () => new Worker(new URL('./bulkWorker', window.location.href)),
+);
+
+function streamed(blob: Blob): ByteSource {
+    const inTurn = takingTurns();
+    let reader: ReadableStreamBYOBReader | undefined;
+    let position = 0;
+    return {
+        size: blob.size,
+        read: (start, length) =>
+            inTurn(async () => {
+                let bytes = new Uint8Array(Math.max(0, Math.min(length, blob.size - start)));
+                if (!reader || start !== position) {
+                    await reader?.cancel();
+                    reader = blob.slice(start).stream().getReader({ mode: 'byob' });
+                }
+                position = start + bytes.length;
+                for (let filled = 0; filled < bytes.length;) {
+                    // Each read takes the buffer away and hands it back.
+                    const { value, done } = await reader.read(bytes.subarray(filled));
+                    if (done) throw new Error('The file changed while it was read');
+                    bytes = new Uint8Array(value.buffer);
+                    filled += value.length;
+                }
+                return bytes;
+            }),
+    };
+}
+
+export const bulk: Bulk = {
+    openFile: (path) => blobAt(path).then(streamed),
+
+    // Fetching the picker's address would first copy the whole file.
+    openPicked: async (picked) => streamed((picked as DocumentPickerAsset).file!),
+
+    async writeInPieces(path, produce) {
+        const underWay: Promise<unknown>[] = [];
+        const send = (action: WriteRequest['action'], bytes?: WriteRequest['bytes']): void => {
+            underWay.push(writer.call({ action, path, bytes }));
+            // A failure is met when the call leaves the queue.
+            underWay.at(-1)!.catch(() => undefined);
+        };
+        send('open');
+        try {
+            await produce(async (bytes) => {
+                send('append', bytes.slice());
+                if (underWay.length > WRITES_AHEAD) await underWay.shift();
+            });
+        } finally {
+            send('close');
+            await Promise.allSettled(underWay);
+        }
+        await Promise.all(underWay);
+    },
+};

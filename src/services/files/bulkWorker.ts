@@ -1,0 +1,40 @@
+import { answerCalls } from '../workerCalls.web';
+
+export interface WriteRequest {
+    readonly action: 'open' | 'append' | 'close';
+    readonly path: string;
+    readonly bytes?: Uint8Array<ArrayBuffer>;
+}
+
+/** Only workers have these, so TypeScript's description of the DOM leaves them out. */
+interface DirectFile {
+    write(bytes: Uint8Array): number;
+    truncate(size: number): void;
+    close(): void;
+}
+
+const files = new Map<string, DirectFile>();
+
+async function open(path: string): Promise<DirectFile> {
+    const names = path.split('/');
+    const name = names.pop()!;
+    let folder = await navigator.storage.getDirectory();
+    for (const each of names) folder = await folder.getDirectoryHandle(each, { create: true });
+    const file: object = await folder.getFileHandle(name, { create: true });
+    return (file as { createSyncAccessHandle(): Promise<DirectFile> }).createSyncAccessHandle();
+}
+
+answerCalls(async ({ action, path, bytes }: WriteRequest) => {
+    if (action === 'open') files.set(path, await open(path));
+    const file = files.get(path);
+    if (!file) throw new Error(`${path} is not open`);
+    if (action === 'open') file.truncate(0);
+    if (bytes && file.write(bytes) !== bytes.length) throw new Error('The disk is full');
+    if (action === 'close') {
+        files.delete(path);
+        file.close();
+    }
+    // Frees it now, for the next piece to use.
+    bytes?.buffer.transfer(0);
+    return {};
+});
