@@ -1,6 +1,9 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import { MEDIA_FOLDER, type StoredPath } from './paths';
-import type { Bytes, Disk } from './types';
+import BlobUtil from 'react-native-blob-util';
+import { newId } from '@/page/model/ids';
+import { copyInPieces } from './copyInPieces';
+import { childPath, MEDIA_FOLDER, TEMP_FOLDER, type StoredPath } from './paths';
+import type { Bytes, Disk, OnCopied } from './types';
 
 /** The `file://` address of a file or folder, whether or not it exists. */
 export function nativeUri(path: StoredPath): string {
@@ -26,6 +29,29 @@ function bytesOf(file: File, start: number, length: number): Bytes {
         return handle.readBytes(length);
     } finally {
         handle.close();
+    }
+}
+
+/** A file:// address is the app's own copy. Android's content:// is the user's original. */
+const isOwnCopy = (uri: string): boolean => uri.startsWith('file:');
+
+/**
+ * expo-file-system's copy can't be followed or stopped, and its handles would wait on the JS
+ * thread for a provider that is still downloading. blob-util cuts a piece on a native thread.
+ */
+async function copyFromProvider(uri: string, to: StoredPath, onCopied: OnCopied): Promise<void> {
+    const piecePath = childPath(TEMP_FOLDER, newId());
+    const piece = destination(piecePath);
+    const piecePlace = decodeURIComponent(piece.uri.slice('file://'.length));
+    const read = async (start: number, length: number): Promise<Bytes> => {
+        // At a start of 0 blob-util first looks the file up by a path, which a document may lack.
+        await BlobUtil.fs.slice(uri, piecePlace, start || Number.MIN_VALUE, start + length);
+        return piece.bytes();
+    };
+    try {
+        await disk.writeInPieces(to, (append) => copyInPieces(read, append, onCopied));
+    } finally {
+        await disk.removePath(piecePath);
     }
 }
 
@@ -74,10 +100,15 @@ export const disk: Disk = {
 
     releaseUri: () => undefined,
 
-    async takeIn(uri, to) {
-        // A file:// address is the app's own copy. Android's content:// is the user's original.
-        const relocate = uri.startsWith('file:') ? 'move' : 'copy';
-        await new File(uri)[relocate](destination(to), { overwrite: true });
+    async takeIn(uri, to, onCopied) {
+        if (isOwnCopy(uri)) await new File(uri).move(destination(to), { overwrite: true });
+        else if (onCopied) await copyFromProvider(uri, to, onCopied);
+        else await new File(uri).copy(destination(to), { overwrite: true });
+    },
+
+    releasePicked(uri) {
+        const copy = isOwnCopy(uri) ? new File(uri) : null;
+        if (copy?.exists) copy.delete();
     },
 
     freeSpace: async () => Paths.availableDiskSpace,

@@ -1,3 +1,4 @@
+import { copyInPieces } from './copyInPieces';
 import { fileName, type StoredPath } from './paths';
 import type { ByteSource, Disk, FolderEntry } from './types';
 
@@ -18,9 +19,6 @@ const parentOf = (path: StoredPath, create = false): Promise<FileSystemDirectory
 const handleAt = async (path: StoredPath, create = false): Promise<FileSystemFileHandle> =>
     (await parentOf(path, create)).getFileHandle(fileName(path), { create });
 
-const writableAt = async (path: StoredPath): Promise<FileSystemWritableFileStream> =>
-    (await handleAt(path, true)).createWritable();
-
 /** The stored file as a Blob, which reads from the disk as it is used. */
 export const blobAt = async (path: StoredPath): Promise<Blob> => (await handleAt(path)).getFile();
 
@@ -40,7 +38,7 @@ function nullIfAbsent(error: DOMException): null {
 
 export const disk: Disk = {
     async writeInPieces(path, produce) {
-        const stream = await writableAt(path);
+        const stream = await (await handleAt(path, true)).createWritable();
         try {
             await produce((bytes) => stream.write(bytes as Uint8Array<ArrayBuffer>));
         } catch (error) {
@@ -82,12 +80,12 @@ export const disk: Disk = {
 
     releaseUri: (uri) => URL.revokeObjectURL(uri),
 
-    async takeIn(uri, to) {
-        const blob = await pickedBlob(uri);
-        const stream = await writableAt(to);
-        await stream.write(blob);
-        await stream.close();
+    async takeIn(uri, to, onCopied) {
+        const { read } = sourceOf(await pickedBlob(uri));
+        await disk.writeInPieces(to, (append) => copyInPieces(read, append, onCopied));
     },
+
+    releasePicked: (uri) => disk.releaseUri(uri),
 
     async freeSpace() {
         const { quota = 0, usage = 0 } = await navigator.storage.estimate();

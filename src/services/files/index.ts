@@ -8,6 +8,7 @@ export const {
     readFile,
     openFile,
     openPicked,
+    releasePicked,
     releaseUri,
     removePath,
     takeIn,

@@ -4,6 +4,9 @@ export type Bytes = Uint8Array<ArrayBuffer>;
 
 export type Append = (bytes: Uint8Array) => Promise<void>;
 
+/** Hears how many bytes a copy has reached, and stops it by throwing. */
+export type OnCopied = (bytes: number) => void;
+
 /** A file that is read by ranges. A range is shorter where the file ends first. */
 export interface ByteSource {
     readonly size: number;
@@ -34,6 +37,8 @@ export interface Disk {
     fileUri(path: StoredPath): Promise<string>;
     releaseUri(uri: string): void;
     /** Stores what a picker, camera or recorder made, without holding it in memory. */
-    takeIn(uri: string, to: StoredPath): Promise<void>;
+    takeIn(uri: string, to: StoredPath, onCopied?: OnCopied): Promise<void>;
+    /** Lets go of a picked file, taken in or not. The user's original is never touched. */
+    releasePicked(uri: string): void;
     freeSpace(): Promise<number>;
 }

@@ -1,6 +1,6 @@
 import { Cancelled, isFault, PdfError } from './PdfError';
 import type { Job, JobKind, Jobs, Link, Reply, Request } from './protocol';
-import { sendFont, sendRanges, type Sources } from './supplies';
+import { inMessages, readPieces, sendFont, type Sources } from './supplies';
 import { watched } from './watchdog';
 
 const URGENCIES = ['now', 'soon', 'idle'] as const;
@@ -10,6 +10,8 @@ type Answer = Exclude<Reply, { type: 'crashed' }>;
 export interface JobOptions {
     readonly urgency: (typeof URGENCIES)[number];
     readonly signal?: AbortSignal;
+    /** Hears how many of the file's bytes the job has taken so far. */
+    onSent?(bytes: number): void;
 }
 
 /** Runs jobs on the engine one at a time, starting it when needed and again when it fails. */
@@ -28,14 +30,14 @@ export class Rasteriser {
     async run<Kind extends JobKind>(
         path: string,
         job: Job<Kind> & { kind: Kind },
-        { urgency, signal }: JobOptions,
+        options: JobOptions,
     ): Promise<Jobs[Kind]['output']> {
         await new Promise<void>((start) => {
-            this.waiting.push({ rank: URGENCIES.indexOf(urgency), start });
+            this.waiting.push({ rank: URGENCIES.indexOf(options.urgency), start });
             this.startNext();
         });
         try {
-            return (await this.runGuarded(path, job as Job, signal)) as Jobs[Kind]['output'];
+            return (await this.runGuarded(path, job as Job, options)) as Jobs[Kind]['output'];
         } finally {
             this.busy = false;
             this.startNext();
@@ -50,14 +52,14 @@ export class Rasteriser {
         this.waiting.splice(next, 1)[0]!.start();
     }
 
-    private async runGuarded(path: string, job: Job, signal?: AbortSignal): Promise<unknown> {
+    private async runGuarded(path: string, job: Job, options: JobOptions): Promise<unknown> {
         const page = 'pageNumber' in job ? `${path}#${job.pageNumber}` : null;
         if (page && this.fatalPages.has(page)) throw this.fatalPages.get(page);
         try {
-            return await this.converse(path, job, signal).catch((error: unknown) => {
+            return await this.converse(path, job, options).catch((error: unknown) => {
                 // The system may have ended the engine to free memory, through no fault of the job.
                 if (!isFault(error, 'crashed', 'engine')) throw error;
-                return this.converse(path, job, signal);
+                return this.converse(path, job, options);
             });
         } catch (error) {
             if (page && isFault(error, 'crashed', 'hung')) this.fatalPages.set(page, error);
@@ -65,17 +67,24 @@ export class Rasteriser {
         }
     }
 
-    private async converse(path: string, job: Job, signal?: AbortSignal): Promise<unknown> {
+    private async converse(path: string, job: Job, { signal, onSent }: JobOptions): Promise<unknown> {
         if (signal?.aborted) throw new Cancelled();
         const file = await this.sources.open(path);
         if (!file) throw new PdfError('missing');
         const link = await this.runningLink();
         const send = (request: Request): Promise<Answer> => this.send(link, request, signal);
+        let sent = 0;
         while (!signal?.aborted) {
             const reply = await send({ type: 'job', path, size: file.size, job });
             if (reply.type === 'done') return reply.output;
             if (reply.type === 'refused') throw new PdfError(reply.refusal);
-            await sendRanges(file, path, reply.ranges, send);
+            for (const message of inMessages(reply.ranges)) {
+                if (signal?.aborted) throw new Cancelled();
+                const pieces = await readPieces(file, message);
+                await send({ type: 'pieces', path, pieces });
+                sent += message.reduce((sum, { length }) => sum + length, 0);
+                onSent?.(sent);
+            }
             for (const font of reply.fonts)
                 await sendFont(font, await this.sources.font(font), send);
         }

@@ -1,4 +1,4 @@
-export { discardPdf, takeInPdf, type ExaminedPdf } from './intake';
+export { discardPdf, takeInPdf, type ExaminedPdf, type IntakeProgress } from './intake';
 export { EngineView } from './link/EngineView';
 export { PdfError } from './PdfError';
 export { loadPrint } from './print';

@@ -1,15 +1,15 @@
 import { newId } from '@/page/model/ids';
 import type { ImportedPdf } from '@/services/database/pdfs';
 import {
-    fileSize,
     freeSpace,
     mediaPath,
-    readRange,
+    openFile,
+    releasePicked,
     removePath,
     takeIn,
     type PickedDocument,
 } from '@/services/files';
-import { isFault, PDF_LIMITS, PdfError } from './PdfError';
+import { Cancelled, isFault, PDF_LIMITS, PdfError } from './PdfError';
 import type { PageSize } from './protocol';
 import { rasteriser } from './sharedRasteriser';
 
@@ -17,26 +17,65 @@ const MOST_BYTES = PDF_LIMITS.megabytes * 1024 * 1024;
 /** Readers allow this much before the header. */
 const HEADER_REACH = 1024;
 const HEADER = '%PDF-';
+/** A file that takes more bytes than this to measure is being searched from end to end. */
+const SOUND_FILE_READING = 4 * 1024 * 1024;
 
 /** A file in the library's folder that has been found to open. It has no row yet. */
 export interface ExaminedPdf extends ImportedPdf {
     readonly pageSizes: readonly PageSize[];
 }
 
-function checkSize(bytes: number | null | undefined): void {
-    if (bytes === 0) throw new PdfError('empty');
-    if (bytes && bytes > MOST_BYTES) throw new PdfError('tooLarge');
+export interface IntakeProgress {
+    readonly step: 'copying' | 'reading';
+    /** Null where the end is not known. */
+    readonly fraction: number | null;
 }
 
-async function measure(filePath: string, signal: AbortSignal): Promise<PageSize[]> {
-    const path = mediaPath(filePath);
-    checkSize(await fileSize(path));
-    const start = await readRange(path, 0, HEADER_REACH + HEADER.length);
-    if (!String.fromCharCode(...start).includes(HEADER)) throw new PdfError('notPdf');
-    const job = { kind: 'measure', pageLimit: PDF_LIMITS.pages } as const;
-    return rasteriser.run(filePath, job, { urgency: 'now', signal }).catch((error: unknown) => {
-        throw isFault(error, 'hung', 'crashed') ? new PdfError('damaged') : error;
+interface IntakeOptions {
+    readonly signal: AbortSignal;
+    onProgress(progress: IntakeProgress): void;
+}
+
+function checkSize(bytes: number): void {
+    if (bytes > MOST_BYTES) throw new PdfError('tooLarge');
+}
+
+/** Some of Android's providers give no size, or 0, so the limit is checked on the way too. */
+async function copy(
+    picked: PickedDocument,
+    filePath: string,
+    { signal, onProgress }: IntakeOptions,
+): Promise<void> {
+    const size = picked.size ?? 0;
+    checkSize(size);
+    if (size > (await freeSpace())) throw new PdfError('noSpace');
+    await takeIn(picked.uri, mediaPath(filePath), (copied) => {
+        if (signal.aborted) throw new Cancelled();
+        checkSize(copied);
+        onProgress({ step: 'copying', fraction: size ? copied / size : null });
     });
+}
+
+async function measure(
+    filePath: string,
+    { signal, onProgress }: IntakeOptions,
+): Promise<PageSize[]> {
+    onProgress({ step: 'reading', fraction: null });
+    const { size, read } = await openFile(mediaPath(filePath));
+    if (size === 0) throw new PdfError('empty');
+    checkSize(size);
+    const start = await read(0, HEADER_REACH + HEADER.length);
+    if (!String.fromCharCode(...start).includes(HEADER)) throw new PdfError('notPdf');
+
+    const job = { kind: 'measure', pageLimit: PDF_LIMITS.pages } as const;
+    const onSent = (bytes: number): void => {
+        if (bytes > SOUND_FILE_READING) onProgress({ step: 'reading', fraction: bytes / size });
+    };
+    try {
+        return await rasteriser.run(filePath, job, { urgency: 'now', signal, onSent });
+    } catch (error) {
+        throw isFault(error, 'hung', 'crashed') ? new PdfError('damaged') : error;
+    }
 }
 
 /**
@@ -46,17 +85,14 @@ async function measure(filePath: string, signal: AbortSignal): Promise<PageSize[
 export async function takeInPdf(
     picked: PickedDocument,
     signal: AbortSignal,
-    onCopied: () => void,
+    onProgress: IntakeOptions['onProgress'],
 ): Promise<ExaminedPdf> {
-    // Some of Android's providers give 0 for a size that they don't know.
-    checkSize(picked.size || null);
-    if ((picked.size ?? 0) > (await freeSpace())) throw new PdfError('noSpace');
     const id = newId();
     const filePath = `pdfs/${id}.pdf`;
+    const options = { signal, onProgress };
     try {
-        await takeIn(picked.uri, mediaPath(filePath));
-        onCopied();
-        const pageSizes = await measure(filePath, signal);
+        await copy(picked, filePath, options).finally(() => releasePicked(picked.uri));
+        const pageSizes = await measure(filePath, options);
         return { id, fileName: picked.name, filePath, pageCount: pageSizes.length, pageSizes };
     } catch (error) {
         await discardPdf({ filePath });

@@ -13,7 +13,7 @@ export interface Sources {
 }
 
 /** The ranges, cut and grouped so that no group is longer than a message. */
-function inMessages(ranges: readonly ByteRange[]): ByteRange[][] {
+export function inMessages(ranges: readonly ByteRange[]): ByteRange[][] {
     const messages: ByteRange[][] = [];
     let room = 0;
     for (const range of ranges) {
@@ -30,24 +30,16 @@ function inMessages(ranges: readonly ByteRange[]): ByteRange[][] {
     return messages;
 }
 
-type Send = (request: Request) => Promise<unknown>;
-
-/** Reads each message only when it is next. */
-export async function sendRanges(
-    file: ByteSource,
-    path: string,
-    ranges: readonly ByteRange[],
-    send: Send,
-): Promise<void> {
+export function readPieces(file: ByteSource, ranges: readonly ByteRange[]): Promise<Piece[]> {
     const readPiece = async ({ start, length }: ByteRange): Promise<Piece> => {
         const bytes = await file.read(start, length);
         if (bytes.length < length) throw new PdfError('missing');
         return { start, bytes };
     };
-    for (const message of inMessages(ranges)) {
-        await send({ type: 'pieces', path, pieces: await Promise.all(message.map(readPiece)) });
-    }
+    return Promise.all(ranges.map(readPiece));
 }
+
+type Send = (request: Request) => Promise<unknown>;
 
 export async function sendFont(font: FallbackFont, file: Uint8Array, send: Send): Promise<void> {
     for (let start = 0; start < file.length; start += MESSAGE_BYTES) {

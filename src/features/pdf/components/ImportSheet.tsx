@@ -1,10 +1,13 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { ActionButton, Block, Label, Notice, Spinner } from '@/components';
+import { ActionButton, Block, Label, Notice, ProgressBar, Spinner } from '@/components';
 import { t } from '@/i18n';
 import type { ImportRun } from '../stores/importRun';
 import { ImportForm } from './ImportForm';
+
+/** The same for the spinner and the bar, so that Cancel stays under the finger. */
+const PROGRESS_HEIGHT = 84;
 
 export function ImportSheet({ run, close }: { run: ImportRun; close(): void }): ReactNode {
     const state = useStore(run.state);
@@ -34,12 +37,15 @@ export function ImportSheet({ run, close }: { run: ImportRun; close(): void }): 
             </Block>
         );
     }
+    const doing = t(`pdf.${state.step}`);
     return (
         <>
-            <Spinner />
+            <Block height={PROGRESS_HEIGHT} justifyContent="center">
+                {state.fraction === null ? <Spinner /> : <ProgressBar label={doing} fraction={state.fraction} />}
+            </Block>
             {fileName}
             <Label color="quiet" textAlign="center" aria-live="polite" marginBottom="m">
-                {t(`pdf.${state.step}`)}
+                {doing}
             </Label>
             <ActionButton kind="secondary" label={t('common.cancel')} onPress={close} />
         </>

@@ -1,10 +1,13 @@
 import { freshShelf, rowsOf, shelf } from '@test/pdf/library';
+import { existsSync } from 'node:fs';
 import { disk } from '@test/database';
-import { makePdf, numberedPdf } from '@test/pdf/fixtures';
+import { makePdf, numberedPdf, scanPdf } from '@test/pdf/fixtures';
+import { providedDocument } from '@test/pdf/provider';
 import { chooseDocument } from '@test/standIns/expo-document-picker';
 import { storage } from '@test/standIns/expo-file-system';
 import { sweepMedia } from '@/services/database/mediaSweep';
-import { listFiles, MEDIA_FOLDER } from '@/services/files';
+import { listFiles, MEDIA_FOLDER, mediaPath, readFile, TEMP_FOLDER } from '@/services/files';
+import { PIECE_BYTES } from '@/services/files/copyInPieces';
 import { readRange } from '../utils/pageRange';
 import { storeAsNote } from '../utils/storeImport';
 import { startImport } from './importRun';
@@ -13,7 +16,7 @@ const start = (picked) => startImport(picked, (pdf, range) => storeAsNote(pdf, r
 
 const examined = (run) =>
     new Promise((resolve) =>
-        run.state.subscribe((state) => state.step !== 'reading' && resolve(state)),
+        run.state.subscribe((state) => !('fraction' in state) && resolve(state)),
     );
 
 const stored = async () => ({
@@ -77,8 +80,37 @@ test.each([
     storage.onChange = jest.fn();
     const run = start(picked);
     expect((await examined(run)).cause).toMatch(cause);
-    expect(storage.onChange).not.toHaveBeenCalled();
+    expect(storage.onChange.mock.calls.map(([action]) => action)).toEqual(['delete']);
+    expect(existsSync(new URL(picked.uri).pathname)).toBe(false);
     await run.end();
+});
+
+describe('a document that Android’s provider holds', () => {
+    let scan;
+    beforeAll(async () => (scan = await scanPdf(5, PIECE_BYTES / 2)));
+
+    test.each([
+        ['that tells its size', true, [0.4, 0.8, 1].map((part) => expect.closeTo(part, 2))],
+        ['that does not', false, [null, null, null]],
+    ])('is copied whole, with progress, from one %s', async (_, tellsSize, fractions) => {
+        const run = start({ ...providedDocument(scan), size: tellsSize ? scan.length : null });
+        const seen = [];
+        run.state.subscribe(({ step, fraction }) => step === 'copying' && seen.push(fraction));
+        const { pdf } = await examined(run);
+        expect(seen).toEqual(fractions);
+        expect(scan.equals(await readFile(mediaPath(pdf.filePath)))).toBe(true);
+        await run.end();
+    });
+
+    test('P3: is read no further after a cancel, which leaves nothing', async () => {
+        const picked = providedDocument(scan);
+        const run = start(picked);
+        await new Promise((resolve) => run.state.subscribe(() => resolve()));
+        await run.end();
+        expect(picked.bytesRead()).toBeLessThan(scan.length);
+        expect(await stored()).toEqual(NOTHING);
+        expect(await listFiles(TEMP_FOLDER)).toEqual([]);
+    });
 });
 
 test('a file with only an owner password opens', async () => {

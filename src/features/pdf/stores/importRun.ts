@@ -2,11 +2,11 @@ import { createStore, type StoreApi } from 'zustand';
 import { t } from '@/i18n';
 import { holdMedia } from '@/services/database/mediaSweep';
 import type { PickedDocument } from '@/services/files';
-import { discardPdf, PdfError, takeInPdf, type ExaminedPdf } from '@/services/pdf';
+import { discardPdf, PdfError, takeInPdf, type ExaminedPdf, type IntakeProgress } from '@/services/pdf';
 import type { PageRange } from '../utils/pageRange';
 
 export type ImportState =
-    | { readonly step: 'copying' | 'reading' }
+    | IntakeProgress
     | { readonly step: 'choosing' | 'saving' | 'unsaved'; readonly pdf: ExaminedPdf }
     | { readonly step: 'refused'; readonly cause: string };
 
@@ -24,13 +24,13 @@ export function startImport<Result>(
     picked: PickedDocument,
     save: (pdf: ExaminedPdf, range: PageRange) => Promise<Result>,
 ): ImportRun<Result> {
-    const state = createStore<ImportState>(() => ({ step: 'copying' }));
+    const state = createStore<ImportState>(() => ({ step: 'copying', fraction: null }));
     const show = (next: ImportState): void => state.setState(next, true);
     const releaseMedia = holdMedia();
     const cancelling = new AbortController();
     let saved: Promise<Result | null> = Promise.resolve(null);
 
-    const intake = takeInPdf(picked, cancelling.signal, () => show({ step: 'reading' }));
+    const intake = takeInPdf(picked, cancelling.signal, show);
     intake.then(
         (pdf) => show({ step: 'choosing', pdf }),
         (error: unknown) =>
