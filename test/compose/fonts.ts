@@ -2,6 +2,7 @@
 // Import it before anything that imports '@/services/fonts'.
 import { readFileSync } from 'node:fs';
 import { Skia } from '@shopify/react-native-skia';
+import { fontsRequiredBy } from '../pdf/fontFiles';
 
 jest.mock('expo-font', () => ({ loadAsync: async () => undefined }));
 jest.mock('expo-asset', () => ({
@@ -11,16 +12,7 @@ jest.mock('@/services/fonts/fallbackFaces', () =>
     jest.requireActual('@/services/fonts/fallbackFaces.web'),
 );
 
-for (const [name, face] of [
-    ['noto-sans', 'NotoSans_400Regular'],
-    ['noto-sans', 'NotoSans_700Bold'],
-    ['noto-sans-arabic', 'NotoSansArabic_400Regular'],
-    ['noto-sans-math', 'NotoSansMath_400Regular'],
-    ['noto-emoji', 'NotoEmoji_400Regular'],
-    ['noto-sans-sc', 'NotoSansSC_400Regular'],
-    ['noto-sans-kr', 'NotoSansKR_400Regular'],
-] as const) {
-    const file = require.resolve(`@expo-google-fonts/${name}/${face.split('_')[1]}/${face}.ttf`);
+for (const [, file] of ['fonts/loadFonts.ts', 'fonts/scriptFiles.ts'].flatMap(fontsRequiredBy)) {
     jest.doMock(file, () => file);
 }
 Skia.Data.fromURI = async (file) => Skia.Data.fromBytes(readFileSync(file));

@@ -121,3 +121,27 @@ export function printWithoutFont(page, { text, collection, encoding, x, y }) {
     const codes = Buffer.from(text, 'utf16le').swap16().toString('hex');
     addContent(page, `BT /${collection} 24 Tf ${x} ${y} Td <${codes}> Tj ET`);
 }
+
+const hexOf = (text) => Buffer.from(text, 'utf16le').swap16().toString('hex');
+
+/**
+ * Prints glyphs at 24 pt, 30 pt apart and each in a run of its own, in an absent font whose codes
+ * say nothing but through its ToUnicode map. A glyph is a letter, or the letters of a ligature.
+ */
+export function printByUnicodeMap(page, glyphs, { BaseFont = 'Tahoma', x, y }) {
+    const { context } = page.doc;
+    const codes = glyphs.map((_, index) => hexOf(String.fromCharCode(index + 1)));
+    const pairs = glyphs.map((glyph, index) => `<${codes[index]}> <${hexOf(glyph)}>`);
+    const map = `begincmap ${pairs.length} beginbfchar ${pairs.join(' ')} endbfchar endcmap`;
+    const descendant = { Type: 'Font', Subtype: 'CIDFontType2', BaseFont, DW: 1250 };
+    const font = context.obj({
+        Type: 'Font',
+        Subtype: 'Type0',
+        BaseFont,
+        Encoding: 'Identity-H',
+        DescendantFonts: [descendant],
+        ToUnicode: context.register(context.stream(map)),
+    });
+    const name = page.node.newFontDictionary('Mapped', context.register(font));
+    addContent(page, `BT ${name} 24 Tf ${x} ${y} Td <${codes.join('> Tj <')}> Tj ET`);
+}

@@ -3,6 +3,7 @@ import type { PageContent } from '../model/content';
 import { elementText } from '../model/element';
 import { PITCH } from '../model/ruling';
 import type { LineStyle } from '../model/textLine';
+import { SCRIPT_FAMILIES } from './scripts';
 
 export type Fonts = SkTypefaceFontProvider;
 
@@ -16,13 +17,7 @@ export const REGULAR = 'NotoSans';
 export const BOLD = 'NotoSansBold';
 
 /** Tried in order for a character that the main family lacks, and then the system's fonts are. */
-export const FALLBACK_FAMILIES = [
-    'NotoSansArabic',
-    'NotoSansMath',
-    'NotoEmoji',
-    'NotoSansSC',
-    'NotoSansKR',
-] as const;
+export const FALLBACK_FAMILIES = SCRIPT_FAMILIES;
 
 export interface TypeStyle {
     readonly family: typeof REGULAR | typeof BOLD;

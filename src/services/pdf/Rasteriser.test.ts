@@ -1,4 +1,4 @@
-import { freshShelf, importPages, printOf, rowsOf, webView } from '@test/pdf/library';
+import { examine, freshShelf, importPages, printOf, rowsOf, webView } from '@test/pdf/library';
 import { numberedPdf, numberShown } from '@test/pdf/fixtures';
 import { boundsOfSize } from '@/page/model/geometry';
 import { MEDIA_FOLDER, removePath } from '@/services/files';
@@ -96,6 +96,11 @@ test('an engine that will not start is not blamed on the page', async () => {
 
     webView.reset();
     expect(await inTime(numberOn(pages[0]))).toBe(1);
+});
+
+test('a file opens even if reading its units crashes the engine', async () => {
+    webView.intercept = ({ job }) => (job && !job.skipsUnits ? { type: 'crashed' } : undefined);
+    expect((await inTime(examine(await inTime(numberedPdf(2))))).pageCount).toBe(2);
 });
 
 test('a file that has gone says so', async () => {

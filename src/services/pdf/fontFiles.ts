@@ -1,3 +1,4 @@
+import { SCRIPT_FILES } from '@/services/fonts/scriptFiles';
 import type { FallbackFont } from './protocol';
 
 export const FONT_FILES: Record<FallbackFont, number> = {
@@ -9,6 +10,6 @@ export const FONT_FILES: Record<FallbackFont, number> = {
     'Times-Bold': require('@expo-google-fonts/tinos/700Bold/Tinos_700Bold.ttf'),
     'Times-Italic': require('@expo-google-fonts/tinos/400Regular_Italic/Tinos_400Regular_Italic.ttf'),
     'Times-BoldItalic': require('@expo-google-fonts/tinos/700Bold_Italic/Tinos_700Bold_Italic.ttf'),
-    Han: require('@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf'),
-    Hangul: require('@expo-google-fonts/noto-sans-kr/400Regular/NotoSansKR_400Regular.ttf'),
+    Courier: require('@expo-google-fonts/cousine/400Regular/Cousine_400Regular.ttf'),
+    ...SCRIPT_FILES,
 };

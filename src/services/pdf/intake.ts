@@ -67,12 +67,20 @@ async function measure(
     const start = await read(0, HEADER_REACH + HEADER.length);
     if (!String.fromCharCode(...start).includes(HEADER)) throw new PdfError('notPdf');
 
-    const job = { kind: 'measure', pageLimit: PDF_LIMITS.pages } as const;
     const onSent = (bytes: number): void => {
         if (bytes > SOUND_FILE_READING) onProgress({ step: 'reading', fraction: bytes / size });
     };
+    const run = (skipsUnits: boolean): Promise<PageSize[]> =>
+        rasteriser.run(
+            filePath,
+            { kind: 'measure', pageLimit: PDF_LIMITS.pages, skipsUnits },
+            { urgency: 'now', signal, onSent },
+        );
     try {
-        return await rasteriser.run(filePath, job, { urgency: 'now', signal, onSent });
+        // Reading units overflows PDFium's stack on a long chain, such as a magazine's article thread.
+        return await run(false).catch((error: unknown) =>
+            isFault(error, 'crashed') ? run(true) : Promise.reject(error),
+        );
     } catch (error) {
         throw isFault(error, 'hung', 'crashed') ? new PdfError('damaged') : error;
     }

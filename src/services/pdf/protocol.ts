@@ -1,4 +1,5 @@
 import type { Bounds } from '@/page/model/geometry';
+import type { ScriptFamily } from '@/page/text/scripts';
 import type { PrintedWord } from '@/page/tools/snapToWords';
 
 // What the app and the engine say to each other: one request, then its one reply.
@@ -16,7 +17,7 @@ export interface PageCut {
 }
 
 export interface Jobs {
-    measure: { input: { pageLimit: number }; output: PageSize[] };
+    measure: { input: { pageLimit: number; skipsUnits?: boolean }; output: PageSize[] };
     /** The shape of one page, at no particular scale. */
     shape: { input: { pageNumber: number }; output: PageSize };
     /** Gives a PNG or a JPEG. */
@@ -29,8 +30,8 @@ export type Job<Kind extends JobKind = JobKind> = {
     [K in Kind]: { readonly kind: K } & Jobs[K]['input'];
 }[Kind];
 
-/** The bundled fonts. The first eight have the names and the widths of PDF's standard faces. */
-export const FALLBACK_FONTS = [
+/** The bundled fonts that have the names and the widths of PDF's standard faces. */
+export const STANDARD_FONTS = [
     'Helvetica',
     'Helvetica-Bold',
     'Helvetica-Oblique',
@@ -39,10 +40,10 @@ export const FALLBACK_FONTS = [
     'Times-Bold',
     'Times-Italic',
     'Times-BoldItalic',
-    'Han',
-    'Hangul',
+    'Courier',
 ] as const;
-export type FallbackFont = (typeof FALLBACK_FONTS)[number];
+export type StandardFont = (typeof STANDARD_FONTS)[number];
+export type FallbackFont = StandardFont | ScriptFamily;
 
 export interface ByteRange {
     readonly start: number;

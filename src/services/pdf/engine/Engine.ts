@@ -1,6 +1,15 @@
-import type { Job, Reply, Request } from '../protocol';
-import { drawCut, imageTypeFor, type Bitmap, type ImageType } from './draw';
-import { FallbackFonts } from './FallbackFonts';
+import type { Job, PageCut, Reply, Request } from '../protocol';
+import {
+    drawCut,
+    imageTypeFor,
+    isBlank,
+    showsOnlyBrokenImages,
+    type Bitmap,
+    type ImageType,
+} from './draw';
+import { absentLetters } from './fonts/absentLetters';
+import { FallbackFonts } from './fonts/FallbackFonts';
+import { FontShelf } from './fonts/FontShelf';
 import { measurePages, pageShape } from './measure';
 import { OpenPdf } from './OpenPdf';
 import { Refused, startPdfium, type Pdfium } from './pdfium';
@@ -14,25 +23,35 @@ export type Encode = (bitmap: Bitmap, type: ImageType) => Promise<Uint8Array>;
 interface Held {
     readonly file: SparseFile;
     pdf: OpenPdf | null;
+    /** The `absentLetters` of each page that has been drawn. */
+    readonly letters: Map<number, string>;
+    /** The pages that have been seen to show something, or to have nothing to show. */
+    readonly sound: Set<number>;
 }
 
 /** What a job came to, before it is known whether PDFium had all that it asked for. */
 type Outcome = Reply | { type: 'drawn'; bitmap: Bitmap };
 
+function forget(held: Held): void {
+    held.pdf?.close();
+    held.pdf = null;
+}
+
 class Engine {
     /** Least recently used first. */
     private readonly files = new Map<string, Held>();
+    private readonly shelf = new FontShelf();
     private readonly fonts: FallbackFonts;
 
     constructor(private readonly api: Pdfium) {
-        this.fonts = new FallbackFonts(api);
+        this.fonts = new FallbackFonts(api, this.shelf);
     }
 
     answer(request: Request): Outcome {
         if (request.type === 'job') {
             return this.attempt(this.hold(request.path, request.size), request.job);
         }
-        if (request.type === 'font') this.fonts.add(request.font, request.size, request.piece);
+        if (request.type === 'font') this.shelf.add(request.font, request.size, request.piece);
         if (request.type === 'pieces') {
             for (const piece of request.pieces) this.files.get(request.path)!.file.add(piece);
         }
@@ -40,11 +59,16 @@ class Engine {
     }
 
     private hold(path: string, size: number): Held {
-        const held = this.files.get(path) ?? { file: new SparseFile(size), pdf: null };
+        const held = this.files.get(path) ?? {
+            file: new SparseFile(size),
+            pdf: null,
+            letters: new Map(),
+            sound: new Set(),
+        };
         this.files.delete(path);
         this.files.set(path, held);
-        for (const [oldPath, { pdf }] of [...this.files].slice(0, -FILES_KEPT)) {
-            pdf?.close();
+        for (const [oldPath, old] of [...this.files].slice(0, -FILES_KEPT)) {
+            forget(old);
             this.files.delete(oldPath);
         }
         return held;
@@ -52,38 +76,42 @@ class Engine {
 
     private attempt(held: Held, job: Job): Outcome {
         const { file } = held;
-        const pdf = (held.pdf ??= new OpenPdf(this.api, file));
+        const draws = job.kind === 'draw';
+        const letters = (draws && held.letters.get(job.pageNumber)) || '';
+        if (held.pdf?.letters !== letters) forget(held);
+        this.fonts.provideFor(letters);
+        const pdf = (held.pdf ??= new OpenPdf(this.api, file, letters));
         // After a miss while opening, PDFium searches the whole file. Only the first one counts.
         const [openingMiss] = file.misses;
-        const outcome = openingMiss ? null : this.perform(pdf, job);
+        const outcome = openingMiss ? null : this.perform(held, pdf, job);
 
         // Only drawing needs images and fonts, so a scan's text is read without its bulk.
-        const draws = job.kind === 'draw';
         const misses = openingMiss
             ? [file.doubled(openingMiss)]
             : file.misses.filter((miss) => draws || !file.isImageData(miss));
-        const fonts = draws ? [...this.fonts.missing] : [];
-        if (file.misses.length > 0 || this.fonts.missing.size > 0) {
+        const fonts = draws ? [...this.shelf.missing] : [];
+        if (file.misses.length > 0 || this.shelf.missing.size > 0 || job.kind === 'measure') {
             // PDFium remembers what it couldn't read as broken, so it has to start afresh.
-            pdf.close();
-            held.pdf = null;
+            // Measuring always leaves it so, since it skims.
+            forget(held);
             file.misses = [];
-            this.fonts.missing.clear();
+            this.shelf.missing.clear();
         }
 
         if (outcome && misses.length + fonts.length === 0) {
-            file.trim();
+            // A file with a broken index is searched whole each time that it is opened.
+            if (pdf.soundlyIndexed) file.trim();
             return outcome;
         }
         return { type: 'needs', ranges: misses.length > 0 ? file.wanted(misses) : [], fonts };
     }
 
-    private perform(pdf: OpenPdf, job: Job): Outcome {
+    private perform(held: Held, pdf: OpenPdf, job: Job): Outcome | null {
         try {
             if (pdf.refusal) throw new Refused(pdf.refusal);
             switch (job.kind) {
                 case 'measure':
-                    return { type: 'done', output: measurePages(pdf, job.pageLimit) };
+                    return { type: 'done', output: measurePages(pdf, job) };
                 case 'shape':
                     return { type: 'done', output: pageShape(pdf, job.pageNumber) };
                 case 'words':
@@ -91,14 +119,29 @@ class Engine {
                 case 'text':
                     return { type: 'done', output: job.pageNumbers.map((n) => pageText(pdf, n)) };
                 case 'draw':
-                    pdf.page(job.pageNumber);
-                    if (pdf.file.misses.length > 0) throw new Refused('pageDamaged');
-                    return { type: 'drawn', bitmap: drawCut(pdf, job) };
+                    return this.draw(held, pdf, job);
             }
         } catch (error) {
             if (error instanceof Refused) return { type: 'refused', refusal: error.refusal };
             throw error;
         }
+    }
+
+    /** Null where it has to be tried again, with more of the file or with other fonts. */
+    private draw({ file, letters, sound }: Held, pdf: OpenPdf, cut: PageCut): Outcome | null {
+        const { pageNumber } = cut;
+        const absent = letters.get(pageNumber) ?? absentLetters(pdf, pageNumber);
+        pdf.makeDrawable(pageNumber, this.shelf);
+        if (file.misses.length > 0) return null;
+        letters.set(pageNumber, absent);
+        if (absent !== pdf.letters) return null;
+
+        const bitmap = drawCut(pdf, cut);
+        if (!sound.has(pageNumber) && isBlank(bitmap) && showsOnlyBrokenImages(pdf, pageNumber)) {
+            throw new Refused('pageDamaged');
+        }
+        sound.add(pageNumber);
+        return { type: 'drawn', bitmap };
     }
 }
 

@@ -5,9 +5,15 @@ const MB = 1024 * KB;
 // Small, because listing a scan's pages takes a few hundred bytes from beside every image.
 const BLOCK = 512;
 const FETCHED_WHOLE = 4 * MB;
+const NEVER_SKIMMED = MB;
 /** Shared between all that one attempt missed. */
 const READ_AHEAD = 64 * KB;
 const BUDGET = 24 * MB;
+/** How much PDFium reads at a time while it parses. */
+const PARSER_WINDOW = 512;
+
+const startsNumber = (bytes: Uint8Array): boolean =>
+    /^\s*\d+\s+\d+\s+obj\s*[\d.]/.test(String.fromCharCode(...bytes.subarray(0, 32)));
 
 const blockOf = (position: number): number => Math.floor(position / BLOCK);
 
@@ -18,6 +24,7 @@ const blockOf = (position: number): number => Math.floor(position / BLOCK);
 export class SparseFile {
     private readonly blocks = new Map<number, Uint8Array>();
     private readonly used = new Set<number>();
+    private skimming = false;
     misses: ByteRange[] = [];
 
     constructor(readonly size: number) {}
@@ -34,10 +41,26 @@ export class SparseFile {
     /** Fills `target` from `start`. False tells PDFium that the read failed. */
     read(start: number, target: Uint8Array): boolean {
         const end = start + target.length;
-        if (this.copy(start, target)) return true;
+        const held = this.copy(start, target);
+        // PDFium aborts if it is refused the data of a short stream that it has already seen whole.
+        if (this.skimming) return held && (target.length < PARSER_WINDOW || startsNumber(target));
+        if (held) return true;
         this.misses.push({ start, length: target.length });
         // Once PDFium has seen both ends of a stream, it aborts if the middle can't be read.
         return this.holdsByteBeside(start) && this.holdsByteBeside(end);
+    }
+
+    /**
+     * Does `work` while PDFium is refused every further object but a plain number, and no miss is
+     * noted. What it has parsed by then can't be trusted afterwards. A small file is not held back.
+     */
+    skim<T>(work: () => T): T {
+        this.skimming = this.size > NEVER_SKIMMED;
+        try {
+            return work();
+        } finally {
+            this.skimming = false;
+        }
     }
 
     /** Whether a missed range is the data of an image, going by the dictionary before it. */

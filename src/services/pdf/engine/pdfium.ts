@@ -33,6 +33,31 @@ export function storeWords(api: Pdfium, words: readonly number[]): number {
     return pointer;
 }
 
+/** A string that PDFium copies out as UTF-16, after saying how much room it needs. */
+export function readString(api: Pdfium, copy: (to: number, room: number) => number): string {
+    const room = copy(0, 0);
+    if (room <= 2) return '';
+    return withMemory(api, room, (to) => {
+        copy(to, room);
+        return api.pdfium.UTF16ToString(to);
+    });
+}
+
+export function withString<T>(api: Pdfium, text: string, work: (pointer: number) => T): T {
+    const room = (text.length + 1) * 2;
+    return withMemory(api, room, (pointer) => {
+        api.pdfium.stringToUTF16(text, pointer, room);
+        return work(pointer);
+    });
+}
+
+export function withFloats<T>(api: Pdfium, values: number[], work: (pointer: number) => T): T {
+    return withMemory(api, values.length * 4, (pointer) => {
+        values.forEach((value, i) => api.pdfium.setValue(pointer + i * 4, value, 'float'));
+        return work(pointer);
+    });
+}
+
 export function withMemory<T>(api: Pdfium, length: number, work: (pointer: number) => T): T {
     const pointer = api.pdfium.wasmExports.malloc(length);
     try {

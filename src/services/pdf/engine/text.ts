@@ -8,40 +8,25 @@ import {
 } from '@/page/model/geometry';
 import type { PrintedWord } from '@/page/tools/snapToWords';
 import type { PageSize } from '../protocol';
+import { charactersOf, withText } from './characters';
 import type { OpenPdf } from './OpenPdf';
 import { floatsAt, withMemory } from './pdfium';
 
 /** Scripts without spaces, in which a highlight may end at any character. */
 const UNSPACED = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\u3001-\u303f\uff01-\uff60]/u;
-/** PDFium's marks for a hyphen that only breaks a word at the end of a line. */
-const BREAKING_HYPHEN = /[\x02\ufffe]/g;
+/** A hyphen that only breaks a word at the end of a line: PDFium's marks, and those it misses. */
+const BREAKING_HYPHEN = /[\x02\ufffe]|\xad[-\u2010]?(?:\r\n)?|\u2010\r\n/g;
 /** PDFium maps to whole device units, so the page is taken to be this many across. */
 const FINE = 2 ** 20;
 
-function withText<T>(pdf: OpenPdf, pageNumber: number, work: (text: number) => T): T {
-    const text = pdf.api.FPDFText_LoadPage(pdf.page(pageNumber));
-    try {
-        return work(text);
-    } finally {
-        pdf.api.FPDFText_ClosePage(text);
-    }
-}
-
 /** What the page says, as one line. */
 export function pageText(pdf: OpenPdf, pageNumber: number): string {
-    const { api } = pdf;
-    return withText(pdf, pageNumber, (text) => {
-        const count = api.FPDFText_CountChars(text);
-        if (count <= 0) return '';
-        return withMemory(api, (count + 1) * 2, (buffer) => {
-            api.FPDFText_GetText(text, 0, count, buffer);
-            return api.pdfium
-                .UTF16ToString(buffer)
-                .replace(BREAKING_HYPHEN, '')
-                .replace(/[\s\p{Cc}]+/gu, ' ')
-                .trim();
-        });
-    });
+    return withText(pdf, pageNumber, (text) => charactersOf(pdf.api, text))
+        .map(({ character }) => character)
+        .join('')
+        .replace(BREAKING_HYPHEN, '')
+        .replace(/[\s\p{Cc}]+/gu, ' ')
+        .trim();
 }
 
 interface Glyph {
@@ -61,11 +46,11 @@ function pageGlyphs(pdf: OpenPdf, pageNumber: number, size: PageSize): Glyph[] {
             };
         };
         return withText(pdf, pageNumber, (text) =>
-            Array.from({ length: api.FPDFText_CountChars(text) }, (_, index) => {
+            charactersOf(api, text).map(({ character, index }) => {
                 api.FPDFText_GetLooseCharBox(text, index, out);
                 const [left, top, right, bottom] = floatsAt(api, out, 4);
                 return {
-                    character: String.fromCharCode(api.FPDFText_GetUnicode(text, index)),
+                    character,
                     bounds: boundsBetween(shownAt(left, top), shownAt(right, bottom)),
                 };
             }),
@@ -97,6 +82,7 @@ export function pageWords(pdf: OpenPdf, pageNumber: number, size: PageSize): Pri
     const words: Glyph[][] = [];
     let last: Glyph | null = null;
     for (const glyph of pageGlyphs(pdf, pageNumber, size)) {
+        if (/\p{Cf}/u.test(glyph.character)) continue;
         const isSpace = /\s/.test(glyph.character);
         if (!isSpace && last && continuesWord(last, glyph)) words.at(-1)!.push(glyph);
         else if (!isSpace) words.push([glyph]);
