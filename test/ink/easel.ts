@@ -89,7 +89,9 @@ export async function openEasel(options = {}) {
 /** The share of bytes that differ by more than `tolerance`. */
 export function unlike(a, b, tolerance) {
     let count = 0;
-    for (let i = 0; i < a.data.length; i++)
-        if (Math.abs(a.data[i] - b.data[i]) > tolerance) count++;
-    return count / a.data.length;
+    // Globals are slow to reach under Jest.
+    const { abs } = Math;
+    const { length } = a.data;
+    for (let i = 0; i < length; i++) if (abs(a.data[i] - b.data[i]) > tolerance) count++;
+    return count / length;
 }

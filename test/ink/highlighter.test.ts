@@ -16,19 +16,30 @@ const GROUNDS = [
 ];
 
 describe.each(GROUNDS)('on %s', (_, ground) => {
-    test.each(HIGHLIGHT_TOKENS)('H1, H6: %s shows, and never covers any ink', async (token) => {
-        const easel = await openEasel(ground);
-        const inkAt = (picture) => INK_TOKENS.map((_, i) => picture.at(30 + i * 20, 50));
+    // The inks stand on the left, and each test's marks are undone after it.
+    let easel;
+    let bare;
+    const inkAt = (picture) => INK_TOKENS.map((_, i) => picture.at(30 + i * 20, 50));
+    beforeAll(async () => {
+        easel = await openEasel({ ...ground, size: { width: 400, height: 100 } });
         for (const [i, ink] of INK_TOKENS.entries()) await easel.draw(pen(ink), down(30 + i * 20));
-        const bare = easel.shown();
+        bare = easel.shown();
+    });
+    afterEach(() => {
+        while (easel.strokes().length > INK_TOKENS.length) easel.document.undo();
+        return easel.settle();
+    });
+    afterAll(() => easel.close());
 
+    test.each(HIGHLIGHT_TOKENS)('H1, H6: %s shows, and never covers any ink', async (token) => {
         easel.press(marker(token), across(50));
         const whileDown = easel.shown();
         await easel.lift(across(50));
-        const band = easel.shown().at(170, 50);
+        const lifted = easel.shown();
+        const band = lifted.at(170, 50);
 
         expect(whileDown.at(170, 50)).toEqual(band);
-        for (const picture of [whileDown, easel.shown(), await easel.fromScratch()]) {
+        for (const picture of [whileDown, lifted, await easel.fromScratch()]) {
             expect(inkAt(picture)).toEqual(inkAt(bare));
         }
         expect(deltaE(band, bare.at(170, 50))).toBeGreaterThanOrEqual(15);
@@ -38,27 +49,25 @@ describe.each(GROUNDS)('on %s', (_, ground) => {
 
         await easel.draw(pen(), down(170));
         expect(easel.shown().at(170, 50)).toEqual(inkAt(bare)[0]);
-        await easel.close();
     });
 
     test.each(HIGHLIGHT_TOKENS)(
         'H3: %s is one even colour, and replaces another',
         async (token) => {
-            const easel = await openEasel(ground);
+            const through = across(50).map(({ x, y }) => ({ x: x + 200, y }));
             const eight = Array.from({ length: 61 }, (_, i) => ({
-                x: 100 + 70 * Math.sin((i * Math.PI) / 30),
+                x: 300 + 70 * Math.sin((i * Math.PI) / 30),
                 y: 50 + 30 * Math.sin((i * Math.PI) / 15),
             }));
             eight.splice(30, 0, ...Array(50).fill(eight[30]));
-            await easel.draw(marker(HIGHLIGHT_TOKENS.find((other) => other !== token)), down(170));
+            await easel.draw(marker(HIGHLIGHT_TOKENS.find((other) => other !== token)), down(370));
             await easel.draw(marker(token), eight);
-            easel.press(marker(token), across(50));
+            easel.press(marker(token), through);
             const coloursIn = (picture) =>
-                new Set([...eight, ...across(50)].map(({ x, y }) => String(picture.at(x, y))));
+                new Set([...eight, ...through].map(({ x, y }) => String(picture.at(x, y))));
             expect(coloursIn(easel.shown()).size).toBe(1);
-            await easel.lift(across(50));
+            await easel.lift(through);
             expect(coloursIn(easel.shown()).size).toBe(1);
-            await easel.close();
         },
     );
 });
