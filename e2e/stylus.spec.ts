@@ -4,17 +4,16 @@ import { ACROSS, STYLUS_CASES, UPRIGHTS } from '../test/stylus/cases';
 import {
     backToTabs,
     button,
-    enter,
     expect,
     openApp,
     openTab,
     press,
     row,
     runSql,
-    startWriting,
     stored,
     test,
 } from './support';
+import { choose } from './support/ink';
 import { BUTTON_HELD, ERASER_END, FINGER, Glass, Hand, line, PALM, PEN } from './support/pen';
 
 const RULER = line({ x: 100, y: 560 }, { x: 1000, y: 560 }, 1);
@@ -23,8 +22,15 @@ const shifted = (path, by) => path.map((at) => ({ ...at, x: at.x + by.x, y: at.y
 const patchOfGlass = (i) => ({ x: 70 + 210 * (i % 5), y: 60 + 160 * Math.floor(i / 5) });
 const toggle = (page, name) => page.getByRole('switch', { name, exact: true });
 
-const storedStrokes = (page) =>
-    stored(page, 'SELECT *, hex(points) AS points FROM strokes ORDER BY paint_order, id');
+/** Quicker than the way through the library, which other tests take. */
+const openBlankNote = (page) =>
+    page.evaluate(() => window.bench.prepare('{"strokes": []}').then(window.bench.load));
+
+async function storedStrokes(page) {
+    // This saves at once.
+    await page.evaluate(() => window.bench.stored().then(() => undefined));
+    return stored(page, 'SELECT *, hex(points) AS points FROM strokes ORDER BY paint_order, id');
+}
 
 /** The stored strokes in screen pixels, measured by the first of them, which is `RULER`. */
 async function storedInk(page) {
@@ -42,7 +48,7 @@ async function storedInk(page) {
 }
 
 test('S1 to S7 hold for real pen and touch events', async ({ page }) => {
-    await startWriting(page);
+    await openBlankNote(page);
     const glass = await Glass.of(page);
     await glass.draw(RULER, FINGER);
 
@@ -66,12 +72,11 @@ test('S7 and S8: the stylus is remembered, and the button follows the settings',
     const uprights = UPRIGHTS.map((path) => shifted(path, corner));
     const glass = await Glass.of(page);
     const reopenNote = async () => {
-        await openTab(page, 'Library');
-        await enter(page, 'Biology');
-        await row(page, 'Untitled').click();
+        await row(page, 'Bench').first().click();
+        await glass.whenReady();
     };
-    await startWriting(page);
-    for (const path of [RULER, ...uprights]) await glass.draw(path);
+    await openBlankNote(page);
+    await glass.dash([RULER, ...uprights]);
     await expect.poll(() => storedInk(page)).toEqual(uprights);
     await runSql(
         page,
@@ -85,9 +90,7 @@ test('S7 and S8: the stylus is remembered, and the button follows the settings',
         await openApp(page);
         await reopenNote();
         await expect(toggle(page, 'Draw with finger')).not.toBeChecked();
-        await press(page, 'Eraser');
-        await press(page, 'Touched part');
-        await press(page, 'Highlighter');
+        await choose(page, 'Eraser', 'Touched part', 'Highlighter');
         await glass.play(new Hand().press(BUTTON_HELD, across));
         await expect(button(page, 'Eraser')).toHaveAttribute('aria-pressed', 'true');
         await glass.play(new Hand().report(BUTTON_HELD, 'up', across.at(-1)));
@@ -112,6 +115,7 @@ test('S7 and S8: the stylus is remembered, and the button follows the settings',
         );
         await press(page, 'Pen');
         await toggle(page, 'Draw with finger').click();
+        await expect(toggle(page, 'Draw with finger')).toBeChecked();
         await glass.draw(across, FINGER);
         await expect
             .poll(() => storedInk(page))
@@ -122,6 +126,8 @@ test('S7 and S8: the stylus is remembered, and the button follows the settings',
         await backToTabs(page);
         await openTab(page, 'Settings');
         await toggle(page, 'Side-button erase').click();
+        await expect(toggle(page, 'Side-button erase')).not.toBeChecked();
+        await openTab(page, 'Home');
         await reopenNote();
         await glass.draw(across, BUTTON_HELD);
         await expect.poll(() => storedInk(page)).toHaveLength(uprights.length + 2);

@@ -19,12 +19,17 @@ import {
     stored,
     test,
 } from './support';
-import { inkPicture, strokesShown } from './support/ink';
-import { Glass, Hand, line, FINGER, PEN } from './support/pen';
+import { choose, coloursAt, inkPicture, strokesShown } from './support/ink';
+import { Glass, line, FINGER } from './support/pen';
 
 const COLOUR_NAMES = HIGHLIGHT_TOKENS.map((token) =>
     token.replace(/.*-(.)/, (_, first) => first.toUpperCase()),
 );
+
+/** The GPU draws a live stroke and the CPU its tiles, and they may round a colour differently. */
+function expectAlike(a, b) {
+    if (a.some((channel, i) => Math.abs(channel - b[i]) > 2)) expect(a).toEqual(b);
+}
 
 async function reopen(page, ...folders) {
     await openApp(page);
@@ -34,73 +39,91 @@ async function reopen(page, ...folders) {
     await page.getByTestId('page-canvas').waitFor();
 }
 
-test('check 4: pen strokes stay fully visible above a highlight, in each colour and theme', async ({
+test('check 4, H3, H5, H6: highlights are even, under the pen and erasable alone, in each colour and theme', async ({
     page,
 }) => {
-    await startWriting(page);
-    const glass = await Glass.of(page);
-    await press(page, 'Broad');
-    await glass.draw(line({ x: 300, y: 40 }, { x: 300, y: 500 }));
-    const rows = COLOUR_NAMES.map((_, i) => 80 + i * 60);
-    const across = (y) => line({ x: 200, y }, { x: 500, y });
-    const ink = (await inkPicture(page))(300, 80);
+    const rows = COLOUR_NAMES.map((name, i) => ({ name, y: 60 + i * 80 }));
+    const upright = (x) => line({ x, y: 20 }, { x, y: 540 });
+    const [earlier, later, paper] = [300, 500, 800];
+    const across = (y) => line({ x: 200, y }, { x: 600, y });
+    const eight = (y) =>
+        Array.from({ length: 41 }, (_, i) => ({
+            x: 400 + 200 * Math.sin((i * Math.PI) / 20),
+            y: y + 18 * Math.sin((i * Math.PI) / 10),
+        }));
+    const lingering = (path) => path.toSpliced(20, 0, ...Array(50).fill(path[20]));
+    const clearOfInk = (y) =>
+        [...eight(y), ...across(y)].filter(({ x }) =>
+            [earlier, later].every((ink) => Math.abs(x - ink) > 12),
+        );
 
-    await press(page, 'Highlighter');
-    for (const [i, name] of COLOUR_NAMES.entries()) {
-        await press(page, name);
-        await glass.draw(across(rows[i]));
+    /** For each row: the bare ink and paper, the ink where it crosses, and the band's colours. */
+    async function survey(ys, inkXs) {
+        const places = ys.map((y) => [
+            { x: earlier, y: 530 },
+            { x: paper, y },
+            ...inkXs.map((x) => ({ x, y })),
+            ...clearOfInk(y),
+        ]);
+        const colours = await coloursAt(page, places.flat());
+        return places.map(({ length }) => {
+            const [ink, ground, ...rest] = colours.splice(0, length);
+            const crossings = rest.splice(0, inkXs.length);
+            expect(crossings).toEqual(inkXs.map(() => ink));
+            for (const colour of rest) expectAlike(colour, rest[0]);
+            return { ink, ground, band: rest[0] };
+        });
     }
-    // A loop, which holding still doesn't straighten.
-    const again = [...across(rows[0]), ...across(rows[0]).reverse()];
-    await glass.play(new Hand().press(PEN, again));
-    const whileDown = await inkPicture(page);
-    expect(whileDown(300, rows[0])).toEqual(ink);
-    expect(whileDown(400, rows[0])).toEqual(whileDown(400, rows.at(-1)));
-    await glass.play(new Hand().report(PEN, 'up', again.at(-1)));
-    await press(page, 'Undo');
-
-    for (const theme of ['Light', 'Dark', 'Sepia', 'Sage']) {
-        await backToTabs(page);
-        await openTab(page, 'Settings');
-        await press(page, theme);
-        await openTab(page, 'Home');
-        await row(page, 'Untitled').first().click();
-        await page.getByTestId('page-canvas').waitFor();
-        const at = await inkPicture(page);
-        for (const y of rows) {
-            expect(at(300, y)).toEqual(at(300, 470));
-            expect(deltaE(at(400, y), at(700, y))).toBeGreaterThanOrEqual(15);
-            expect(contrast(at(300, y), at(400, y))).toBeGreaterThanOrEqual(4.5);
+    async function expectBands(ys, inkXs) {
+        const found = await survey(ys, inkXs);
+        for (const { ink, ground, band } of found) {
+            expect(deltaE(band, ground)).toBeGreaterThanOrEqual(15);
+            expect(contrast(ink, band)).toBeGreaterThanOrEqual(4.5);
         }
+        return found.map(({ band }) => band);
     }
-});
+    const everyRow = rows.map(({ y }) => y);
 
-test('H3, H5: a lingering figure of eight is one colour, and is erased without the writing', async ({
-    page,
-}) => {
     await startWriting(page);
     const glass = await Glass.of(page);
-    await glass.draw(line({ x: 500, y: 100 }, { x: 500, y: 400 }));
-    const ink = (await inkPicture(page))(500, 250);
-    const eight = Array.from({ length: 41 }, (_, i) => ({
-        x: 400 + 200 * Math.sin((i * Math.PI) / 20),
-        y: 250 + 100 * Math.sin((i * Math.PI) / 10),
-    }));
-    const across = line({ x: 200, y: 250 }, { x: 600, y: 250 });
-    await press(page, 'Highlighter');
-    await glass.draw(eight.toSpliced(20, 0, ...Array(50).fill(eight[20])));
-    await glass.draw(across);
-    const at = await inkPicture(page);
-    const onBand = eight.filter(({ x }) => Math.abs(x - 500) > 4).map(({ x, y }) => at(x, y));
-    expect(new Set(onBand.map(String)).size).toBe(1);
-    expect(onBand[0]).not.toEqual(at(900, 250));
+    await choose(page, 'Broad');
+    await glass.dash([upright(earlier)]);
+    await choose(page, 'Eraser', 'Highlights only');
 
-    await press(page, 'Eraser');
-    await press(page, 'Highlights only');
-    await glass.draw(across);
-    const erased = await inkPicture(page);
-    expect([erased(400, 250), erased(500, 250)]).toEqual([at(900, 250), ink]);
-    expect(await strokesShown(page)).toBe(1);
+    for (const [round, theme] of ['Light', 'Dark', 'Sepia', 'Sage'].entries()) {
+        if (round > 0) {
+            await backToTabs(page);
+            await openTab(page, 'Settings');
+            await press(page, theme);
+            await openTab(page, 'Home');
+            await row(page, 'Untitled').first().click();
+            await glass.whenReady();
+            await expectBands(everyRow, [earlier]);
+            await glass.dash([upright(earlier)], { sideButton: true });
+        }
+
+        await choose(page, 'Highlighter');
+        const whileDown = [];
+        for (const { name, y } of rows) {
+            await press(page, name);
+            // A loop, which holding still doesn't straighten.
+            await glass.dash([across(y), lingering(eight(y))], { staysDown: true });
+            whileDown.push(...(await expectBands([y], [earlier])));
+        }
+        await choose(page, 'Pen');
+        await glass.dash([upright(later)]);
+        const lifted = await expectBands(everyRow, [earlier, later]);
+        lifted.forEach((band, i) => expectAlike(band, whileDown[i]));
+        expect(new Set(whileDown.map(String)).size).toBe(rows.length);
+
+        await glass.dash([upright(later)], { sideButton: true });
+        for (const { band, ground } of await survey(everyRow, [earlier, later]))
+            expect(band).toEqual(ground);
+        expect(await strokesShown(page)).toBe(2);
+        // The erasing, and the later ink.
+        await press(page, 'Undo');
+        await press(page, 'Undo');
+    }
 });
 
 test('pages, undo and the place in a note survive closing the app at once', async ({ page }) => {
@@ -176,29 +199,12 @@ test('a page of real handwriting, written offline three sections deep, is all th
         await enter(page, name);
     }
     await newNote(page);
-    await press(page, 'Fine');
+    await choose(page, 'Fine');
 
-    // One event a stroke carries all of its samples, as a fast pen's does.
-    await page.getByTestId('page-canvas').evaluate(async (surface, all) => {
-        const { top } = surface.getBoundingClientRect();
-        const event = (type, [x, y, pressure], more) =>
-            new PointerEvent(type, {
-                pointerType: 'pen',
-                pointerId: 7,
-                buttons: Number(type !== 'pointerup'),
-                clientX: x,
-                clientY: top + y,
-                pressure,
-                ...more,
-            });
-        for (const [i, { points }] of all.entries()) {
-            const coalescedEvents = points.slice(1).map((point) => event('pointermove', point));
-            surface.dispatchEvent(event('pointerdown', points[0]));
-            surface.dispatchEvent(event('pointermove', points.at(-1), { coalescedEvents }));
-            surface.dispatchEvent(event('pointerup', points.at(-1)));
-            if (i % 20 === 0) await new Promise(requestAnimationFrame);
-        }
-    }, strokes);
+    const paths = strokes.map(({ points }) =>
+        points.map(([x, y, pressure]) => ({ x, y, pressure })),
+    );
+    await (await Glass.of(page)).dash(paths);
     await expect.poll(() => strokesShown(page)).toBe(776);
     await expect(page.getByRole('alert')).toBeHidden();
 

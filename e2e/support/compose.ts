@@ -91,6 +91,7 @@ export function difference(a, b) {
 
 /** A look at the page once it has stopped changing. */
 export async function settledLook(page) {
+    await page.evaluate(() => window.bench.settled());
     for (let last = await look(page); ;) {
         const next = await look(page);
         if (next.data.equals(last.data)) return next;

@@ -7,6 +7,7 @@ export * from '../../test/stylus/hand';
 
 /** Gestures are stamped this far apart, so that none is taken for the palm of the next. */
 const PAUSE_MS = 2000;
+const EDITOR = 'page-canvas';
 const MOUSE_EVENTS = { down: 'mousePressed', up: 'mouseReleased' } as Record<string, string>;
 const TOUCH_EVENTS = {
     down: 'touchStart',
@@ -21,12 +22,24 @@ export class Glass {
     private clock = 0;
 
     private constructor(
-        private readonly surface: Locator,
+        private readonly page: Page,
+        private readonly testId: string,
         private readonly cdp: CDPSession,
     ) {}
 
-    static async of(page: Page, testId = 'page-canvas'): Promise<Glass> {
-        return new Glass(page.getByTestId(testId), await page.context().newCDPSession(page));
+    static async of(page: Page, testId = EDITOR): Promise<Glass> {
+        return new Glass(page, testId, await page.context().newCDPSession(page));
+    }
+
+    private get surface(): Locator {
+        return this.page.getByTestId(this.testId);
+    }
+
+    /** The editor shows a moment before it has been measured, and ignores input until then. */
+    async whenReady(): Promise<void> {
+        await (await this.surface.elementHandle())!.waitForElementState('stable');
+        if (this.testId === EDITOR)
+            await this.page.waitForFunction(() => window.bench.takesInput());
     }
 
     draw(path: readonly Point[], actor: Actor = PEN): Promise<void> {
@@ -39,7 +52,7 @@ export class Glass {
 
     /** Events carry the trace's own times, so a busy machine doesn't change what they mean. */
     async play({ samples }: { samples: readonly PointerSample[] }): Promise<void> {
-        await (await this.surface.elementHandle())!.waitForElementState('stable');
+        await this.whenReady();
         const corner = (await this.surface.boundingBox())!;
         const start = Math.max(Date.now(), this.clock + PAUSE_MS) - samples[0]!.time;
         let inFlight: Promise<unknown>[] = [];
@@ -57,6 +70,40 @@ export class Glass {
             await Promise.all(inFlight);
             inFlight = [];
         }
+    }
+
+    /**
+     * Gives each stroke to the page in one task and one batch, as from a very fast pen, so that no
+     * stall can pass for holding still. With `staysDown`, the next stroke ends the last.
+     */
+    async dash(
+        paths: readonly (readonly (Point & { pressure?: number })[])[],
+        { sideButton = false, staysDown = false } = {},
+    ): Promise<void> {
+        await this.surface.evaluate(
+            async (surface, { paths, buttons, staysDown }) => {
+                while (!window.bench.takesInput()) await new Promise(requestAnimationFrame);
+                const corner = surface.getBoundingClientRect();
+                const event = (type, { x, y, pressure = 0.5 }, coalescedEvents = []) =>
+                    new PointerEvent(type, {
+                        pointerType: 'pen',
+                        pointerId: 2,
+                        buttons: type === 'pointerup' ? 0 : buttons,
+                        clientX: corner.x + x,
+                        clientY: corner.y + y,
+                        pressure,
+                        coalescedEvents,
+                    });
+                for (const [i, path] of paths.entries()) {
+                    const batch = path.slice(1).map((at) => event('pointermove', at));
+                    surface.dispatchEvent(event('pointerdown', path[0]));
+                    surface.dispatchEvent(event('pointermove', path.at(-1), batch));
+                    if (!staysDown) surface.dispatchEvent(event('pointerup', path.at(-1)));
+                    if (i % 20 === 19) await new Promise(requestAnimationFrame);
+                }
+            },
+            { paths, buttons: sideButton ? 2 : 1, staysDown },
+        );
     }
 
     private send(sample: PointerSample): Promise<unknown> {

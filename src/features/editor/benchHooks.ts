@@ -96,6 +96,8 @@ export function installBench(showNote: (noteId: string) => void): void {
             );
         },
 
+        takesInput: (): boolean => Session.current?.engine.hasView ?? false,
+
         tool(name: ToolName): boolean {
             open().pickTool(name);
             return true;
@@ -127,8 +129,6 @@ export function installBench(showNote: (noteId: string) => void): void {
                 await new Promise(requestAnimationFrame);
             }
         },
-
-        tileBytes: (): number => open().engine.tiles.bytes,
     };
     Object.assign(globalThis, { bench });
 }

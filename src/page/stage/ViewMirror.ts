@@ -19,8 +19,9 @@ const REVEAL_MARGIN = 16;
 
 /** The JS runtime's copy of the stage's view. It asks for changes, and follows the answers. */
 export class ViewMirror {
+    /** False until the stage has a size, and so takes input. */
+    hasView = false;
     protected viewport: Viewport;
-    protected hasView = false;
     private hasSize = false;
     private readonly listeners = new Set<() => void>();
 
