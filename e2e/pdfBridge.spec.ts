@@ -1,7 +1,14 @@
 import { expect, test } from '@playwright/test';
 import { PNG } from 'pngjs';
 import { colourAt } from '../test/export/poppler';
-import { numberedPdf, numberShown, scanPdf } from '../test/pdf/fixtures';
+import {
+    A4,
+    makePdf,
+    numberedPdf,
+    numberShown,
+    printByUnicodeMap,
+    scanPdf,
+} from '../test/pdf/fixtures';
 import { embedEnginePage, phoneRasteriser } from './support/phoneBridge';
 
 const MB = 1024 * 1024;
@@ -9,7 +16,8 @@ const MB = 1024 * 1024;
 test('the phone’s engine runs from file://, on byte ranges, through a reload', async ({
     browser,
 }) => {
-    const files = { slides: await numberedPdf(14), scan: await scanPdf(500, 420_000) };
+    const thai = await makePdf((pdf) => printByUnicodeMap(pdf.addPage(A4), ['ก'], { x: 9, y: 9 }));
+    const files = { thai, slides: await numberedPdf(14), scan: await scanPdf(500, 420_000) };
     const { bridge, measure, draw, close } = phoneRasteriser(browser, embedEnginePage(), files);
 
     await test.step('a reload in mid-import is recovered from', async () => {
@@ -22,6 +30,10 @@ test('the phone’s engine runs from file://, on byte ranges, through a reload',
         expect(bridge.views).toHaveLength(2);
         const picture = PNG.sync.read(await draw('slides', 11));
         expect(numberShown((x, y) => colourAt(picture, x, y))).toBe(11);
+    });
+
+    await test.step('a font that a file leaves out is joined from faces sent over the bridge', async () => {
+        expect(PNG.sync.read(await draw('thai', 1)).data.includes(0)).toBe(true);
     });
 
     await test.step('one page of a 200 MB scan takes under 10 MB, in short messages', async () => {
