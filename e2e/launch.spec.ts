@@ -23,6 +23,18 @@ test('a second tab, a missing WebGL and a newer library each say why', async ({
     await expect(second.getByText('needs a newer Study Notebook')).toBeVisible();
 });
 
+test('start-up loads neither the PDF engine nor the fonts for typing', async ({ page }) => {
+    await newNotebook(page, 'Biology');
+    const loaded = [];
+    page.context().on('request', (request) => loaded.push(request.url()));
+    await openApp(page);
+    await openTab(page, 'Library');
+    await row(page, 'Biology').waitFor();
+
+    expect(loaded.filter((url) => /canvaskit/.test(url))).not.toEqual([]);
+    expect(loaded.filter((url) => /pdfium|noto|exportItem/i.test(url))).toEqual([]);
+});
+
 test.describe('served from a sub-folder', () => {
     test.use({
         colorScheme: 'dark',

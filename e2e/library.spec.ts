@@ -6,6 +6,7 @@ import {
     enter,
     expect,
     giveName,
+    newNote,
     newNotebook,
     newSection,
     openApp,
@@ -127,4 +128,19 @@ test('notes sort and move, and notebooks reorder, nest and go', async ({ page })
     await press(page, 'Delete');
     await expect(row(page, 'Note 2')).toBeVisible();
     expect(await stored(page, 'SELECT title FROM notes')).toEqual([{ title: 'Note 2' }]);
+});
+
+test('the Move sheet opens down to a section made since the library was shown', async ({
+    page,
+}) => {
+    await newNotebook(page, 'Biology');
+    await enter(page, 'Biology');
+    await newSection(page, 'Cells');
+    await newSection(page, 'Genes');
+    await enter(page, 'Cells');
+    await newNote(page);
+    await press(page, 'Back');
+    await chooseFor(page, 'Untitled', 'Move');
+    await expect(button(page, 'Move to Genes')).toBeEnabled();
+    await expect(button(page, 'Move to Cells')).toBeDisabled();
 });

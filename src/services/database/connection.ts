@@ -5,6 +5,9 @@ import type { Sql } from './sql';
 
 const FILE_NAME = 'library.db';
 
+/** Ids are random, so a large change writes all over their indexes. The size is in KB. */
+export const LARGE_CACHE = 'PRAGMA cache_size = -32000';
+
 type Work<T> = (sql: Sql) => Promise<T>;
 
 let connection: Sql | undefined;
@@ -40,7 +43,7 @@ async function transaction<T>(sql: Sql, work: Work<T>): Promise<T> {
 
 export async function openLibrary(): Promise<void> {
     const sql = wrap(await openDatabaseAsync(FILE_NAME));
-    await sql.script('PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL');
+    await sql.script(`PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL; ${LARGE_CACHE}`);
     await transaction(sql, migrate);
     connection = sql;
 }
