@@ -4,7 +4,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Tags from 'lucide-react-native/icons/tags';
 import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { Block, Chip, Loaded, Notice, TabFrame } from '@/components';
+import { Block, Chip, Loaded, Notice, TabFrame, useBottomClearance } from '@/components';
 import { t } from '@/i18n';
 import { HitList } from '../components/HitList';
 import { QueryField } from '../components/QueryField';
@@ -62,11 +62,12 @@ function Outcome({
     findings: Findings | null;
     filtered: boolean;
 }): ReactNode {
+    const paddingBottom = useBottomClearance();
     if (findings?.groups.length) return <HitList {...findings} />;
     const hint = t(filtered ? 'search.noMatchesWithTags' : 'search.noMatchesHint');
     // Near the top, where the keyboard doesn't cover it.
     return (
-        <ScrollView>
+        <ScrollView contentContainerStyle={{ paddingBottom }}>
             {findings ? (
                 <Notice icon={SearchX} title={t('search.noMatches')} message={hint} />
             ) : (

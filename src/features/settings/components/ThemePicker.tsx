@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Block, Label, reportIfUnsaved, Tappable } from '@/components';
 import { t } from '@/i18n';
 import { TEXT_GROWTH } from '@/theme';
@@ -7,6 +8,8 @@ import { PAGE_PALETTES } from '@/theme/pagePalette';
 import type { ThemeName } from '@/theme/themeNames';
 import { themeChoice } from '../stores/themeChoice';
 
+/** Room for the longest name. */
+const SAMPLE_WIDTH = 52;
 const SAMPLE_LINES = [
     ['ink-dark', '100%'],
     ['ink-blue', '70%'],
@@ -39,6 +42,7 @@ function PaperSample({ theme }: { theme: ThemeName }): ReactNode {
 
 export function ThemePicker(): ReactNode {
     const chosen = themeChoice.useValue();
+    const { fontScale } = useWindowDimensions();
     return (
         <Block flexDirection="row" flexWrap="wrap" gap="s" padding="sm">
             {THEME_CHOICES.map((choice) => (
@@ -47,7 +51,7 @@ export function ThemePicker(): ReactNode {
                     label={t(`settings.themes.${choice}`)}
                     selected={choice === chosen}
                     flexGrow={1}
-                    flexBasis={52}
+                    flexBasis={SAMPLE_WIDTH * Math.min(fontScale, TEXT_GROWTH.bar)}
                     gap="xs"
                     onPress={() => reportIfUnsaved(themeChoice.set(choice))}
                 >
