@@ -1,7 +1,8 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { timeNote } from '../utils/noteTimer';
 
-/** Counts time for a note for as long as the calling screen is open. */
+/** Counts time for a note for as long as the calling screen is the one in front. */
 export function useNoteTimer(noteId: string): void {
-    useEffect(() => timeNote(noteId), [noteId]);
+    useFocusEffect(useCallback(() => timeNote(noteId), [noteId]));
 }

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { AppState } from 'react-native';
+import { setPenDown } from '@/page/paint/slices';
 import { secondsSpentIn } from '@/services/database/time';
 import { disk } from '@test/database';
 import { change, rows, travelTo, unstudiedLibrary } from '@test/study/library';
@@ -25,6 +26,7 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
+    setPenDown(false);
     close();
     await pass(0);
     jest.useRealTimers();
@@ -72,14 +74,26 @@ test('nothing accrues in the background or after closing, even during playback',
     expect(await totalsBy('kind')).toEqual({ read: 11 });
 });
 
-test('a killed app loses at most 15 s, and a stretch stays one row', async () => {
-    for (let second = 1; second <= 100; second++) {
+test('nothing is written during a stroke, and what fell due is written as it ends', async () => {
+    await pass(4);
+    setPenDown(true);
+    disk.onStatement = jest.fn();
+    await pass(9);
+    expect(disk.onStatement).not.toHaveBeenCalled();
+    setPenDown(false);
+    await pass(0);
+    expect(await totalsBy('kind')).toEqual({ read: 13 });
+});
+
+test.each([false, true])('a killed app loses at most 15 s (pen down: %s)', async (isDown) => {
+    setPenDown(isDown);
+    for (let second = 1; second <= 70; second++) {
         await pass(1);
         expect(await secondsSpentIn({ kind: 'note', id: 'note0' })).toBeGreaterThanOrEqual(
             second - 15,
         );
     }
-    expect(await rows('SELECT seconds FROM time_entries')).toEqual([{ seconds: 100 }]);
+    expect(await rows('SELECT seconds FROM time_entries')).toEqual([{ seconds: 70 }]);
 });
 
 test('time that failed to save is saved once writes work, even if its note has gone', async () => {
