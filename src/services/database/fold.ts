@@ -2,6 +2,9 @@
 
 const PLAIN_ASCII = /^[ -~]*$/;
 
+/** Soft hyphens, joiners, direction marks and variation selectors, which pasted text brings. */
+const UNSEEN = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufe00-\ufe0f\ufeff]/g;
+
 // Only marks that writers may leave out. In Indic scripts, Thai and kana, marks are letters.
 const OPTIONAL_MARKS = new RegExp(
     [
@@ -11,8 +14,6 @@ const OPTIONAL_MARKS = new RegExp(
         '[\\u0591-\\u05bd\\u05bf\\u05c1\\u05c2\\u05c4\\u05c5\\u05c7]',
         // Arabic and Syriac vowel signs, and the stroke that stretches a word
         '[\\u0610-\\u061a\\u0640\\u064b-\\u065f\\u0670\\u06d6-\\u06ed\\u0730-\\u074a]',
-        // Soft hyphens, joiners, direction marks and variation selectors
-        '[\\u00ad\\u200b-\\u200f\\u202a-\\u202e\\u2060-\\u2069\\ufe00-\\ufe0f\\ufeff]',
     ].join('|'),
     'g',
 );
@@ -45,9 +46,10 @@ const PLAIN_FORMS: Readonly<Record<string, string>> = {
 };
 const HAS_PLAIN_FORM = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g');
 
-/** Text without case. Going through capitals makes ß equal ss, and ı equal i. */
+/** Text without case or unseen characters. Going through capitals makes ß ss, and ı i. */
 export function foldCase(text: string): string {
     return text
+        .replace(UNSEEN, '')
         .toLowerCase()
         .toUpperCase()
         .toLowerCase()

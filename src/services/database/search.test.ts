@@ -91,7 +91,8 @@ describe('search', () => {
 
 describe('tags', () => {
     test('are one whatever their case, and two if their accents differ', async () => {
-        for (const name of ['Año', 'AÑO', 'ano', 'Био', 'био']) await tagNote('note0', name);
+        for (const name of ['Año', 'AÑO', 'ano', 'Био', 'био', '\u200eбио\u200b'])
+            await tagNote('note0', name);
         await tagNote('note1', 'año');
         expect(await tagCounts()).toEqual([
             ['Año', 2],

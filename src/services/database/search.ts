@@ -2,7 +2,7 @@ import { read } from './connection';
 import { foldText } from './fold';
 import type { ItemRef } from './place';
 
-export const SEARCH_GROUPS = ['notebooks', 'titles', 'text', 'tags'] as const;
+const SEARCH_GROUPS = ['notebooks', 'titles', 'text', 'tags'] as const;
 export type SearchGroup = (typeof SEARCH_GROUPS)[number];
 
 export const HITS_PER_GROUP = 50;
