@@ -15,7 +15,13 @@ export function adtsFrame(payload) {
     return Buffer.concat([Buffer.from(header), Buffer.from(payload)]);
 }
 
-/** One channel with no spectral bands, which every decoder plays as silence. */
-const SILENCE = [0x01, 0x18, 0x20, 0x07];
+/** Part of a 440 Hz tone. */
+export const TONE = Buffer.from(
+    '01082a86aaaf9fffacffd7febabd6a5d759befebb12d73cb2c31d7af5ce729b5a537d28b1280d82dc0',
+    'hex',
+);
 
-export const adtsFrames = (count) => Buffer.concat(Array(count).fill(adtsFrame(SILENCE)));
+/** One channel with no spectral bands, which every decoder plays as silence. */
+export const SILENCE = Buffer.from('01182007', 'hex');
+
+export const adtsFrames = (count, payload) => Buffer.concat(Array(count).fill(adtsFrame(payload)));

@@ -1,16 +1,18 @@
 import { write } from '@/services/database/connection';
 import { freshLibrary } from '../database';
 import { sound } from '../standIns/expo-audio';
-import { storage } from '../standIns/expo-file-system';
+import { Paths, storage } from '../standIns/expo-file-system';
 
 export const NOTE = 'note';
 
 /** A new phone whose library holds one note. */
 export async function phoneWithNote() {
     storage.wipe();
+    Paths.document.create();
     Object.assign(sound, {
         microphoneAllowed: true,
         notificationsAllowed: true,
+        isSilenced: false,
         recorder: null,
         player: null,
     });

@@ -3,7 +3,9 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
-import { adtsFrames, FRAME_MS } from '../lecture/adts';
+import { pathToFileURL } from 'node:url';
+import { Platform } from 'react-native';
+import { adtsFrames, FRAME_MS, SILENCE, TONE } from '../lecture/adts';
 import { storage } from './expo-file-system';
 
 export const AudioQuality = { HIGH: 96 };
@@ -13,6 +15,8 @@ export const IOSOutputFormat = { MPEG4AAC: 'aac ' };
 export const sound = {
     microphoneAllowed: true,
     notificationsAllowed: true,
+    /** Android's answer to a call: the recorder runs on, and is given silence. */
+    isSilenced: false,
     mode: {},
     recorder: null,
     player: null,
@@ -48,6 +52,9 @@ class AudioRecorder extends Emitter {
     framesWritten = 0;
     allowed = sound.mode.allowsRecording;
 
+    get uri() {
+        return pathToFileURL(this.file).href;
+    }
     get isRecording() {
         return this.runningSince !== null;
     }
@@ -67,15 +74,35 @@ class AudioRecorder extends Emitter {
     record() {
         if (!this.allowed) throw new Error('Recording not allowed on iOS');
         this.runningSince ??= Date.now();
+        this.writer ??= setInterval(() => this.writeFrames(), 250);
     }
     pause() {
         this.earlierMs = this.currentTime * 1000;
         this.runningSince = null;
-        const frames = Math.floor(this.earlierMs / FRAME_MS);
-        if (frames > this.framesWritten) {
-            fs.appendFileSync(this.file, adtsFrames(frames - this.framesWritten));
+        clearInterval(this.writer);
+        this.writer = undefined;
+        this.writeFrames();
+    }
+    /** Records while no timer runs, as behind Android's locked screen. */
+    runUnseen(seconds) {
+        this.earlierMs += seconds * 1000;
+        this.writeFrames();
+    }
+    writeFrames() {
+        const count = Math.floor((this.currentTime * 1000) / FRAME_MS) - this.framesWritten;
+        if (count <= 0 || this.writeFailed) return;
+        this.framesWritten += count;
+        try {
+            fs.appendFileSync(this.file, adtsFrames(count, sound.isSilenced ? SILENCE : TONE));
+        } catch {
+            this.writeFailed = true;
+            // Android's recorder keeps its state and its clock on any error, so take the worst case.
+            if (Platform.OS === 'ios') this.emit({ isFinished: true, hasError: true });
         }
-        this.framesWritten = frames;
+    }
+    release() {
+        clearInterval(this.writer);
+        super.release();
     }
     async stop() {
         this.pause();

@@ -6,6 +6,7 @@ export default {
     stopRecording: 'Stop recording',
     phase: {
         recording: 'Recording',
+        silent: 'No sound: a call or another app may have the microphone',
         paused: 'Paused',
         interrupted: 'Paused by a call or another app',
         saving: 'Saving…',
@@ -29,6 +30,13 @@ export default {
         noRoom: 'There isn’t enough free space to record. Free some, then try again.',
         notStarted:
             'Recording couldn’t start. Check the free space, and that no call or other app is using the microphone.',
+        foregroundOnly:
+            'Recording pauses while the screen is locked or another app is open. To let it go on, allow notifications, then record again.',
+        resumed: 'Recording was paused by a call or another app, and has resumed.',
+        silence:
+            'The microphone gave no sound for {{length}} in all, first at {{start}}, as happens during a call. The rest is recorded, in step with your writing.',
+        cutShort:
+            'The end of the recording couldn’t be stored, probably because storage is full. The part before it is saved.',
         storageFull:
             'Recording stopped because storage is nearly full. What was recorded is saved.',
         tooLong: 'Recording stopped at its limit of {{hours}} hours, and is saved.',

@@ -20,8 +20,14 @@ export const zeros = (count: number): Field => new Uint8Array(count);
 
 export const ascii = (text: string): Field => Uint8Array.from(text, (char) => char.charCodeAt(0));
 
+export const BOX_HEADER_BYTES = 8;
+
 export function boxHeader(type: string, contentBytes: number): Field {
-    return joinBytes([u32(8 + contentBytes), ascii(type)]);
+    return joinBytes([u32(BOX_HEADER_BYTES + contentBytes), ascii(type)]);
+}
+
+export function startsBox(type: string, bytes: Uint8Array, at: number): boolean {
+    return [...type].every((char, index) => bytes[at + 4 + index] === char.charCodeAt(0));
 }
 
 export function box(type: string, ...fields: Field[]): Field {

@@ -15,6 +15,8 @@ export interface Framing {
     frameBytes(bytes: Uint8Array, at: number): number;
     headerBytes(bytes: Uint8Array, at: number): number;
     codec(bytes: Uint8Array, at: number): Codec;
+    /** Whether the frame holds exact silence, which no live microphone gives. */
+    isSilent(bytes: Uint8Array, body: number): boolean;
 }
 
 function sampleEntry(type: string, channels: number, sampleRate: number, config: Field): Field {
@@ -31,6 +33,23 @@ const AAC_RATES = [
 ];
 
 const rateIndexAt = (bytes: Uint8Array, at: number): number => (bytes[at + 2]! >> 2) & 0xf;
+
+const SINGLE_CHANNEL = 0;
+const SHORT_WINDOWS = 2;
+const ZERO_CODEBOOK = 0;
+const LENGTH_GOES_ON = 31;
+
+/** An AAC frame is silent when it has no bands, or when one section of zeros covers them all. */
+function isSilentAac(bytes: Uint8Array, body: number): boolean {
+    // After the element's type, its tag and its gain.
+    const bits = (bytes[body + 2]! << 16) | (bytes[body + 3]! << 8) | bytes[body + 4]!;
+    if (bytes[body]! >> 5 !== SINGLE_CHANNEL || bits >> 22 === SHORT_WINDOWS) return false;
+    const bands = (bits >> 15) & 0x3f;
+    const codebook = (bits >> 10) & 0xf;
+    const length = (bits >> 5) & 0x1f;
+    const sectionBands = length === LENGTH_GOES_ON ? length + (bits & 0x1f) : length;
+    return bands === 0 || (codebook === ZERO_CODEBOOK && sectionBands === bands);
+}
 
 /** AAC as the phones' recorders write it (ISO 14496-3, 1.A.2). */
 const ADTS: Framing = {
@@ -52,6 +71,7 @@ const ADTS: Framing = {
         const entry = sampleEntry('mp4a', channels, sampleRate, esds);
         return { sampleRate, samplesPerFrame: 1024, sampleEntry: entry };
     },
+    isSilent: isSilentAac,
 };
 
 export const OPUS_RATE = 48_000;
@@ -74,9 +94,11 @@ const OPUS: Framing = {
         const entry = sampleEntry('Opus', 1, OPUS_RATE, config);
         return { sampleRate: OPUS_RATE, samplesPerFrame: OPUS_FRAME_SAMPLES, sampleEntry: entry };
     },
+    // Only the phones' streams are checked for silence.
+    isSilent: () => false,
 };
 
 /** Told from the stream itself, since a backup can carry it to another platform. */
-export function framingOf(firstBytes: Uint8Array): Framing {
-    return firstBytes[0] === OPUS_MARK ? OPUS : ADTS;
+export function framingOf(firstByte: number): Framing {
+    return firstByte === OPUS_MARK ? OPUS : ADTS;
 }

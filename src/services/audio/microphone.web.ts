@@ -9,13 +9,17 @@ import {
     readFile,
     removePath,
     writeInPieces,
+    type StoredPath,
 } from '@/services/files';
 import { OPUS_FRAME_SAMPLES, OPUS_RATE, opusFrame } from './framings';
+import { fillReserve } from './reserve';
 import { tapSamples } from './sampleTap.web';
 import { BIT_RATE, type Microphone } from './types';
 
 /** A browser commits a file only when it is closed, so the stream is a folder of numbered pieces. */
 const PIECES = cachePath('capture');
+/** A browser also copies a file to change it, so the reserve grows by a twin of each piece. */
+const RESERVE = cachePath('reserve');
 const FRAMES_PER_PIECE = OPUS_RATE / OPUS_FRAME_SAMPLES;
 const SOUND = { sampleRate: OPUS_RATE, numberOfChannels: 1 };
 // These filters suit a call, and would mute a distant lecturer.
@@ -33,11 +37,13 @@ function openPieceWriter(onFailure: () => void): PieceWriter {
     let writing = Promise.resolve();
 
     const storePiece = (): void => {
-        const path = childPath(PIECES, String(pieces++));
+        const name = String(pieces++);
         const bytes = joinBytes(frames.splice(0));
-        writing = writing
-            .then(() => writeInPieces(path, (append) => append(bytes)))
-            .catch(onFailure);
+        const storeIn = (folder: StoredPath): Promise<void> =>
+            writeInPieces(childPath(folder, name), (append) => append(bytes));
+        // After a failure no piece is stored, since a gap would shift every later moment.
+        writing = writing.then(() => storeIn(PIECES)).then(() => storeIn(RESERVE));
+        writing.catch(onFailure);
     };
     const encoder = new AudioEncoder({
         error: onFailure,
@@ -80,10 +86,11 @@ export const microphone: Microphone = {
     openSettings: null,
 
     async start({ onEnd }) {
-        const writer = openPieceWriter(onEnd);
+        await writeInPieces(childPath(RESERVE, 'index'), fillReserve);
+        const writer = openPieceWriter(() => onEnd(true));
         const stream = await navigator.mediaDevices.getUserMedia({ audio: UNFILTERED });
         const track = stream.getAudioTracks()[0]!;
-        track.onended = onEnd;
+        track.onended = () => onEnd(false);
         const context = new AudioContext({ sampleRate: OPUS_RATE, latencyHint: 'playback' });
         const source = await tapSamples(context, stream, writer.add).catch((error: unknown) => {
             track.stop();
@@ -93,6 +100,7 @@ export const microphone: Microphone = {
         const startTime = context.currentTime;
 
         return {
+            runsInBackground: true,
             recordedMs: () => (context.currentTime - startTime) * 1000,
             isRunning: () => context.state === 'running',
             pause: () => context.suspend(),
@@ -107,6 +115,7 @@ export const microphone: Microphone = {
     },
 
     async collect(path) {
+        await removePath(RESERVE);
         const names = (await listFiles(PIECES)).sort((a, b) => Number(a) - Number(b));
         await writeInPieces(path, async (append) => {
             for (const name of names) await append(await readFile(childPath(PIECES, name)));
@@ -114,5 +123,8 @@ export const microphone: Microphone = {
         await removePath(PIECES);
     },
 
-    discard: () => removePath(PIECES),
+    async discard() {
+        await removePath(RESERVE);
+        await removePath(PIECES);
+    },
 };

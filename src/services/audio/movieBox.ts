@@ -1,11 +1,11 @@
 import { ascii, box, fullBox, u16, u32, u32s, zeros, type Field } from './boxes';
 import type { Codec } from './framings';
 
-/** Where an MP4 file's frames lie. A chunk is a run of frames with nothing between them. */
+/** Where an MP4 file's frames lie. */
 export interface FrameIndex {
     readonly codec: Codec;
-    readonly frameSizes: readonly number[];
-    readonly chunks: readonly { readonly offset: number; readonly frames: number }[];
+    readonly offsets: readonly number[];
+    readonly sizes: readonly number[];
 }
 
 const ONE = 0x10000;
@@ -16,22 +16,22 @@ const ENABLED_AND_IN_MOVIE = 3;
 const IN_THIS_FILE = 1;
 const NO_LANGUAGE = 0x55c4;
 
-function sampleTable({ codec, frameSizes, chunks }: FrameIndex): Field {
-    const runs = chunks.flatMap(({ frames }, index) => [index + 1, frames, 1]);
+function sampleTable({ codec, offsets, sizes }: FrameIndex): Field {
     return box(
         'stbl',
         fullBox('stsd', u32(1), codec.sampleEntry),
-        fullBox('stts', u32(1, frameSizes.length, codec.samplesPerFrame)),
-        fullBox('stsc', u32(chunks.length), u32s(runs)),
-        fullBox('stsz', u32(0, frameSizes.length), u32s(frameSizes)),
-        fullBox('stco', u32(chunks.length), u32s(chunks.map(({ offset }) => offset))),
+        fullBox('stts', u32(1, sizes.length, codec.samplesPerFrame)),
+        // Each frame is a chunk of its own, since the stream's headers lie between them.
+        fullBox('stsc', u32(1, 1, 1, 1)),
+        fullBox('stsz', u32(0, sizes.length), u32s(sizes)),
+        fullBox('stco', u32(offsets.length), u32s(offsets)),
     );
 }
 
 /** The `moov` box of a file with one audio track (ISO 14496-12), by which players seek. */
 export function movieBox(index: FrameIndex): Field {
     const { sampleRate, samplesPerFrame } = index.codec;
-    const duration = index.frameSizes.length * samplesPerFrame;
+    const duration = index.sizes.length * samplesPerFrame;
     const times = u32(0, 0, sampleRate, duration);
     const matrix = u32s(IDENTITY_MATRIX);
 

@@ -3,7 +3,7 @@ import { fileUri, releaseUri, type StoredPath } from '@/services/files';
 
 const STATUS_INTERVAL_MS = 250;
 
-export interface PlayerStatus {
+interface PlayerStatus {
     readonly positionMs: number;
     readonly playing: boolean;
 }
@@ -19,6 +19,7 @@ export interface Player {
 export async function openPlayer(
     path: StoredPath,
     onStatus: (status: PlayerStatus) => void,
+    onFailure: () => void,
 ): Promise<Player> {
     await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' });
     const uri = await fileUri(path);
@@ -44,9 +45,10 @@ export async function openPlayer(
         close();
         throw error;
     });
-    player.addListener('playbackStatusUpdate', ({ currentTime }) =>
-        onStatus({ positionMs: currentTime * 1000, playing: player.playing }),
-    );
+    player.addListener('playbackStatusUpdate', ({ currentTime, error }) => {
+        if (error) onFailure();
+        else onStatus({ positionMs: currentTime * 1000, playing: player.playing });
+    });
 
     return {
         // With no tolerances given, iOS may land anywhere.

@@ -1,7 +1,7 @@
 import { read, write } from './connection';
 import { insertRows } from './sql';
 
-export type RecordingState = 'recording' | 'paused' | 'saved';
+type RecordingState = 'recording' | 'paused' | 'saved';
 
 /** Until it is `saved`, its file is a bare stream of frames, and its duration is not final. */
 export interface Recording {
@@ -48,10 +48,9 @@ export function addRecording(recording: Recording): Promise<void> {
     return write((sql) => insertRows(sql, 'recordings', [row]));
 }
 
-export function updateRecording({ id, filePath, durationMs, state }: Recording): Promise<void> {
+export function updateRecording({ id, durationMs, state }: Recording): Promise<void> {
     return write((sql) =>
-        sql.run('UPDATE recordings SET file_path = ?, duration_ms = ?, state = ? WHERE id = ?', [
-            filePath,
+        sql.run('UPDATE recordings SET duration_ms = ?, state = ? WHERE id = ?', [
             Math.round(durationMs),
             state,
             id,

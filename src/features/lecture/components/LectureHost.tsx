@@ -7,7 +7,7 @@ import { RecorderBar } from './RecorderBar';
 
 /** Lies below every screen, so that a live microphone is never out of sight. */
 export function LectureHost(): ReactNode {
-    const notice = useNotice((state) => state.notice);
+    const mishap = useNotice();
     const take = useRecorder((state) => state.take);
     const shownNoteId = useShownNote((state) => state.noteId);
     useEffect(() => void recoverRecordings(), []);
@@ -15,5 +15,5 @@ export function LectureHost(): ReactNode {
     if (take && take.recording.noteId !== shownNoteId) {
         return <RecorderBar phase={take.phase} onStop={finishRecording} />;
     }
-    return notice && <NoticeBar notice={notice} />;
+    return (mishap.notice ?? mishap.silence) && <NoticeBar {...mishap} />;
 }

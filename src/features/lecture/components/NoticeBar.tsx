@@ -5,14 +5,27 @@ import { AccessibilityInfo } from 'react-native';
 import { ActionButton, Glyph, IconButton, Label } from '@/components';
 import { t } from '@/i18n';
 import { microphone } from '@/services/audio';
-import { setNotice, type Notice } from '../stores/notice';
+import { setNotice, type Mishap } from '../stores/notice';
+import { clockTime } from '../utils/clockTime';
 import { LONGEST_HOURS } from '../utils/limits';
 import { Bar } from './Bar';
 
-export function NoticeBar({ notice }: { notice: Notice }): ReactNode {
+function messageOf({ notice, silence }: Mishap): string {
+    const key = notice === 'denied' && !microphone.openSettings ? 'deniedInBrowser' : notice;
+    const cause = key && t(`lecture.notice.${key}`, { hours: LONGEST_HOURS });
+    const gaps =
+        silence &&
+        t('lecture.notice.silence', {
+            length: clockTime(silence.totalMs),
+            start: clockTime(silence.firstAtMs),
+        });
+    return [cause, gaps].filter(Boolean).join(' ');
+}
+
+export function NoticeBar(mishap: Mishap): ReactNode {
     const { openSettings } = microphone;
-    const key = notice === 'denied' && !openSettings ? 'deniedInBrowser' : notice;
-    const message = t(`lecture.notice.${key}`, { hours: LONGEST_HOURS });
+    const needsPermission = mishap.notice === 'denied' || mishap.notice === 'foregroundOnly';
+    const message = messageOf(mishap);
     useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
 
     return (
@@ -21,7 +34,7 @@ export function NoticeBar({ notice }: { notice: Notice }): ReactNode {
             <Label variant="detail" color="text" role="alert" flex={1}>
                 {message}
             </Label>
-            {notice === 'denied' && openSettings && (
+            {needsPermission && openSettings && (
                 <ActionButton
                     label={t('lecture.openSettings')}
                     maxWidth="35%"

@@ -5,7 +5,7 @@ import { IconButton } from '@/components';
 import { ensureAllowed } from '@/features/pro';
 import { t } from '@/i18n';
 import { useRecordings } from '../hooks/useRecordings';
-import { closePlayback, cue, usePlayback } from '../stores/playback';
+import { cue, usePlayback } from '../stores/playback';
 import { startRecording, useRecorder } from '../stores/recorder';
 
 /** Record, and Listen once the note has a recording. Listening doesn't need Pro. */
@@ -15,9 +15,7 @@ export function RecordButton({ noteId }: { noteId: string }): ReactNode {
     const latest = useRecordings(noteId).at(-1);
 
     async function record(): Promise<void> {
-        if (!(await ensureAllowed({ kind: 'recording' }))) return;
-        closePlayback();
-        await startRecording(noteId);
+        if (await ensureAllowed({ kind: 'recording' })) await startRecording(noteId);
     }
 
     return (

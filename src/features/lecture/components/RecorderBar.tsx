@@ -11,6 +11,7 @@ import { Clock } from './Clock';
 
 export function RecorderBar({ phase, onStop }: { phase: Phase; onStop(): void }): ReactNode {
     const recordedMs = useRecorder((state) => Math.floor(state.recordedMs / 1000) * 1000);
+    const isSilent = useRecorder((state) => state.isSilent);
     const isLive = phase === 'recording';
     const disabled = phase === 'saving';
     return (
@@ -18,7 +19,7 @@ export function RecorderBar({ phase, onStop }: { phase: Phase; onStop(): void })
             <Glyph icon={Circle} colour={isLive ? 'danger' : 'quiet'} size={12} filled />
             <Clock ms={recordedMs} testID="recorded-time" />
             <Label variant="detail" aria-live="polite" flex={1}>
-                {t(`lecture.phase.${phase}`)}
+                {t(`lecture.phase.${isLive && isSilent ? 'silent' : phase}`)}
             </Label>
             <IconButton
                 icon={isLive ? Pause : Mic}

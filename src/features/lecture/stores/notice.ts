@@ -1,10 +1,14 @@
 import { create } from 'zustand';
+import type { Silence } from '@/services/audio';
 
 export type Notice =
     | 'denied'
     | 'noRoom'
     | 'notStarted'
+    | 'foregroundOnly'
+    | 'resumed'
     | 'storageFull'
+    | 'cutShort'
     | 'tooLong'
     | 'stoppedOutside'
     | 'recovered'
@@ -12,9 +16,14 @@ export type Notice =
     | 'notSaved'
     | 'unplayable';
 
-/** What last went wrong. It stays until dismissed, since it often happens behind a locked screen. */
-export const useNotice = create<{ notice: Notice | null }>(() => ({ notice: null }));
+export interface Mishap {
+    readonly notice: Notice | null;
+    readonly silence: Silence | null;
+}
 
-export function setNotice(notice: Notice | null): void {
-    useNotice.setState({ notice });
+/** What last went wrong. It stays until dismissed, since it often happens behind a locked screen. */
+export const useNotice = create<Mishap>(() => ({ notice: null, silence: null }));
+
+export function setNotice(notice: Notice | null, silence: Silence | null = null): void {
+    useNotice.setState({ notice, silence });
 }

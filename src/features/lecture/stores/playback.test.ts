@@ -7,10 +7,11 @@ import { setNotice, useNotice } from './notice';
 import { closePlayback, cue, playFrom, scrubTo, togglePlay, usePlayback } from './playback';
 import { finishRecording, startRecording, useRecorder } from './recorder';
 
-async function record(seconds) {
+async function record(seconds, beforeStop = () => {}) {
     await startRecording(NOTE);
     sound.recorder.earlierMs = seconds * 1000;
     const { recording } = useRecorder.getState().take;
+    beforeStop();
     return (await finishRecording()) ?? recording;
 }
 
@@ -59,15 +60,37 @@ it('stays silent when closed while the file loads, and for a deleted recording',
     expect(useNotice.getState().notice).toBeNull();
 });
 
-it('first saves a recording that a full disk left unsaved', async () => {
-    storage.onChange = () => {
-        throw new Error('No space left on device');
-    };
-    const unsaved = await record(8);
+it('first saves a recording that a failing disk left unsaved', async () => {
+    const unsaved = await record(8, () => {
+        storage.onChange = () => {
+            throw new Error('No space left on device');
+        };
+    });
+    expect(useNotice.getState().notice).toBe('notSaved');
     storage.onChange = () => {};
     cue(unsaved);
     await playFrom({ recordingId: unsaved.id, offsetMs: 5000 });
     expect(sound.player).toMatchObject({ currentTime: 5, playing: true });
+});
+
+it('opens a new player after one has failed', async () => {
+    const recording = await record(5);
+    cue(recording);
+    await playFrom({ recordingId: recording.id, offsetMs: 0 });
+    const failed = sound.player;
+    failed.emit({ error: 'Decoder failed' });
+    expect(useNotice.getState().notice).toBe('unplayable');
+    await playFrom({ recordingId: recording.id, offsetMs: 1000 });
+    expect([failed.released, sound.player.released]).toEqual([true, false]);
+});
+
+it('ends when a recording starts', async () => {
+    const recording = await record(5);
+    const starting = startRecording(NOTE);
+    cue(recording);
+    await starting;
+    expect(usePlayback.getState().recording).toBeNull();
+    await finishRecording();
 });
 
 it('says so when the file is missing', async () => {

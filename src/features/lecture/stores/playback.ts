@@ -5,7 +5,7 @@ import { findRecording, type Recording } from '@/services/database/recordings';
 import { mediaPath } from '@/services/files';
 import { takingTurns } from '@/page/model/turns';
 import { setNotice } from './notice';
-import { recoverRecordings } from './recorder';
+import { recoverRecordings, useRecorder } from './recorder';
 
 /** Play starts over when no more than this is left. */
 const END_MS = 300;
@@ -35,6 +35,17 @@ export function closePlayback(): void {
     cue(null);
 }
 
+// Playing would end a recording on iOS, and be heard in it elsewhere.
+useRecorder.subscribe(({ take }, before) => {
+    if (take && !before.take) closePlayback();
+});
+
+/** A player that has failed stays dead, so the next Play opens another. */
+function playerFailed(): void {
+    cue(usePlayback.getState().recording);
+    setNotice('unplayable');
+}
+
 async function playable(recordingId: string): Promise<Recording | undefined> {
     const recording = await findRecording(recordingId);
     if (!recording || recording.state === 'saved') return recording;
@@ -49,7 +60,11 @@ async function load(recordingId: string): Promise<boolean> {
     if (player && cued?.id === recordingId) return true;
     const recording = await playable(recordingId);
     if (!recording || !cued) return false;
-    const opened = await openPlayer(mediaPath(recording.filePath), usePlayback.setState);
+    const opened = await openPlayer(
+        mediaPath(recording.filePath),
+        usePlayback.setState,
+        playerFailed,
+    );
     if (usePlayback.getState().recording !== cued) {
         opened.close();
         return false;
@@ -67,7 +82,7 @@ export function playFrom({ recordingId, offsetMs }: AudioMark): Promise<void> {
         usePlayback.setState({ positionMs });
         await player?.seek(positionMs);
         player?.play();
-    }).catch(() => setNotice('unplayable'));
+    }).catch(playerFailed);
 }
 
 export function togglePlay(): void {

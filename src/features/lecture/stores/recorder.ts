@@ -12,14 +12,17 @@ import {
 import { takingTurns } from '@/page/model/turns';
 import { limitReached, recordingAllowance } from '../utils/limits';
 import { saveRecording } from '../utils/saveRecording';
+import { StreamFollower } from '../utils/StreamFollower';
 import { setNotice, type Notice } from './notice';
 
 const WATCH_INTERVAL_MS = 500;
+/** A file that is this much shorter than the recorder's clock has stopped growing. */
+const SHORTFALL_MS = 10_000;
 
 /** `interrupted` is a pause that the system made, as iOS does for a call. */
 export type Phase = 'recording' | 'paused' | 'interrupted' | 'saving';
 
-export interface Take {
+interface Take {
     readonly recording: Recording;
     readonly capture: Capture;
     readonly phase: Phase;
@@ -27,13 +30,20 @@ export interface Take {
     readonly since: { readonly epochMs: number; readonly recordedMs: number };
 }
 
-export const useRecorder = create<{ take: Take | null; recordedMs: number }>(() => ({
-    take: null,
-    recordedMs: 0,
-}));
+interface Recorder {
+    readonly take: Take | null;
+    readonly recordedMs: number;
+    /** The take runs on, and so do its offsets, but it is given no sound. */
+    readonly isSilent: boolean;
+}
+
+const IDLE: Recorder = { take: null, recordedMs: 0, isSilent: false };
+
+export const useRecorder = create<Recorder>(() => IDLE);
 
 const inTurn = takingTurns();
 let watcher: ReturnType<typeof setInterval> | undefined;
+let follower: StreamFollower;
 
 function enter(phase: Phase, { recording, capture }: Pick<Take, 'recording' | 'capture'>): void {
     const recordedMs = Math.max(capture.recordedMs(), useRecorder.getState().recordedMs);
@@ -48,13 +58,19 @@ async function finish(take: Take, cause: Notice | null): Promise<Recording | nul
     await take.capture.stop().catch(() => undefined);
     try {
         const saved = await saveRecording(take.recording);
-        setNotice(saved ? cause : 'nothingRecorded');
-        return saved;
+        if (!saved) {
+            setNotice('nothingRecorded');
+            return null;
+        }
+        const isShort =
+            useRecorder.getState().recordedMs - saved.recording.durationMs > SHORTFALL_MS;
+        setNotice(isShort ? 'cutShort' : cause, saved.silence);
+        return saved.recording;
     } catch {
         setNotice('notSaved');
         return null;
     } finally {
-        useRecorder.setState({ take: null, recordedMs: 0 });
+        useRecorder.setState(IDLE);
     }
 }
 
@@ -62,7 +78,7 @@ async function finish(take: Take, cause: Notice | null): Promise<Recording | nul
 function withTake(step: (take: Take) => Promise<unknown>): Promise<void> {
     return inTurn(async () => {
         const { take } = useRecorder.getState();
-        if (take) await step(take).catch(() => finish(take, 'stoppedOutside'));
+        if (take) await step(take).catch(() => endedByItself(take));
     });
 }
 
@@ -72,25 +88,36 @@ async function watch(take: Take): Promise<unknown> {
     // After a call or a spell in the background, expo-audio also resumes what the student paused.
     if (phase === 'paused' && isRunning) await capture.pause();
     if (phase === 'recording' && !isRunning) enter('interrupted', take);
-    if (phase === 'interrupted' && isRunning) enter('recording', take);
-    if (phase === 'recording') useRecorder.setState({ recordedMs: capture.recordedMs() });
+    if (phase === 'interrupted' && isRunning) {
+        enter('recording', take);
+        setNotice('resumed');
+    }
+    if (phase === 'recording' && isRunning) {
+        const { isSilent, newSilence, stalledLooks } = await follower.look();
+        useRecorder.setState({ recordedMs: capture.recordedMs(), isSilent });
+        if (newSilence) setNotice(null, newSilence);
+        if (stalledLooks * WATCH_INTERVAL_MS >= SHORTFALL_MS) return finish(take, 'cutShort');
+    }
 
     const limit = await limitReached(useRecorder.getState().recordedMs);
     const noteIsGone = !(await findRecording(recording.id));
     return (limit || noteIsGone) && finish(take, limit);
 }
 
-async function endedByItself(take: Take): Promise<unknown> {
+async function endedByItself(take: Take, hasFailed = false): Promise<unknown> {
     // By the clock, since a recorder that has ended forgets its time.
     const sinceMs = take.phase === 'recording' ? Date.now() - take.since.epochMs : 0;
-    return finish(take, (await limitReached(take.since.recordedMs + sinceMs)) ?? 'stoppedOutside');
+    const limit = await limitReached(take.since.recordedMs + sinceMs);
+    // A system can report free space that it won't give.
+    return finish(take, limit ?? (hasFailed ? 'cutShort' : 'stoppedOutside'));
 }
 
 /** False when one could not be saved. It is kept for the next try. */
 async function saveLeftovers(): Promise<boolean> {
     try {
         for (const recording of await listUnsavedRecordings()) {
-            setNotice((await saveRecording(recording)) ? 'recovered' : 'nothingRecorded');
+            const saved = await saveRecording(recording);
+            setNotice(saved ? 'recovered' : 'nothingRecorded', saved?.silence);
         }
         await microphone.discard();
         return true;
@@ -111,16 +138,25 @@ async function begin(noteId: string): Promise<void> {
     const recording: Recording = {
         id,
         noteId,
-        filePath: `audio/${id}.frames`,
+        filePath: `audio/${id}.m4a`,
         startedAt: Date.now(),
         durationMs: 0,
         state: 'recording',
     };
-    const capture = await microphone.start({ maxBytes, onEnd: () => void withTake(endedByItself) });
-    await addRecording(recording).catch(async (error: unknown) => {
-        await capture.stop();
+    let capture: Capture | undefined;
+    try {
+        capture = await microphone.start({
+            maxBytes,
+            onEnd: (hasFailed) => void withTake((take) => endedByItself(take, hasFailed)),
+        });
+        await addRecording(recording);
+    } catch (error) {
+        await capture?.stop();
+        await microphone.discard();
         throw error;
-    });
+    }
+    if (!capture.runsInBackground) setNotice('foregroundOnly');
+    follower = new StreamFollower(capture);
     enter('recording', { recording, capture });
     watcher = setInterval(() => void withTake(watch), WATCH_INTERVAL_MS);
 }

@@ -1,40 +1,34 @@
-import { newId } from '@/page/model/ids';
-import { microphone, remux } from '@/services/audio';
+import { indexStream, microphone, type Silence } from '@/services/audio';
 import { withMediaHeld } from '@/services/database/mediaSweep';
 import { deleteRecording, updateRecording, type Recording } from '@/services/database/recordings';
-import {
-    childPath,
-    fileSize,
-    mediaPath,
-    moveFile,
-    removePath,
-    withTempFolder,
-} from '@/services/files';
+import { fileSize, mediaPath, removePath } from '@/services/files';
 
-function indexedCopy(recording: Recording): Promise<Recording | null> {
-    return withTempFolder(async (folder) => {
-        const stream = mediaPath(recording.filePath);
-        const draft = childPath(folder, 'draft');
-        const durationMs = (await fileSize(stream)) ? await remux(stream, draft) : 0;
-        if (durationMs === 0) return null;
-        const filePath = `audio/${newId()}.m4a`;
-        await moveFile(draft, mediaPath(filePath));
-        return { ...recording, filePath, durationMs, state: 'saved' };
-    });
+interface Saved {
+    readonly recording: Recording;
+    readonly silence: Silence | null;
 }
 
 /**
  * Turns what a capture left into a seekable file, whether it was stopped or cut off. One with no
- * sound is dropped, and gives null. The stream goes last, so this can be tried again after a
- * failure or a crash at any step.
+ * sound is dropped, and gives null. It can be tried again after a failure or a crash at any step.
  */
-export function saveRecording(recording: Recording): Promise<Recording | null> {
-    return withMediaHeld(async () => {
-        const stream = mediaPath(recording.filePath);
-        if (!(await fileSize(stream))) await microphone.collect(stream);
-        const saved = await indexedCopy(recording);
-        await (saved ? updateRecording(saved) : deleteRecording(recording.id));
-        await removePath(stream);
-        return saved;
+export async function saveRecording(unsaved: Recording): Promise<Saved | null> {
+    const file = mediaPath(unsaved.filePath);
+    // A browser writes through a second file, which no row names.
+    const sound = await withMediaHeld(async () => {
+        if (!(await fileSize(file))) await microphone.collect(file);
+        return (await fileSize(file)) ? indexStream(file) : null;
     });
+    if (!sound) {
+        await deleteRecording(unsaved.id);
+        await removePath(file);
+        return null;
+    }
+    const recording = {
+        ...unsaved,
+        durationMs: Math.round(sound.lengthMs),
+        state: 'saved' as const,
+    };
+    await updateRecording(recording);
+    return { recording, silence: sound.silence };
 }
