@@ -56,15 +56,3 @@ export function inkBounds(nib: Nib, points: Points): Bounds {
     const reach = radiusAt(nib, 1);
     return { left: left - reach, top: top - reach, right: right + reach, bottom: bottom + reach };
 }
-
-/** `overlaps` written out, since with no JIT a call for each of 5,000 strokes is most of a move. */
-export function strokesNear(strokes: readonly Stroke[], area: Bounds): Stroke[] {
-    const { left, top, right, bottom } = area;
-    const near: Stroke[] = [];
-    for (let i = 0; i < strokes.length; i++) {
-        const { bounds } = strokes[i]!;
-        if (bounds.top > bottom || bounds.bottom < top) continue;
-        if (bounds.left <= right && bounds.right >= left) near.push(strokes[i]!);
-    }
-    return near;
-}

@@ -1,7 +1,8 @@
 import { added, removed, type Change, type Edit } from '../model/edit';
 import { boundsOfSize, overlaps, union, type Bounds, type Point } from '../model/geometry';
 import { carried, layOut, type Slot } from '../model/slots';
-import { strokesNear, type Stroke } from '../model/stroke';
+import type { Stroke } from '../model/stroke';
+import { strokesNear } from '../model/strokesNear';
 import { cutStroke } from './cutStroke';
 import { touches } from './hitTest';
 import { sweepBetween, type Sweep } from './sweep';

@@ -1,6 +1,7 @@
 import type { PageContent } from '../model/content';
 import { overlaps, type Point } from '../model/geometry';
-import { strokesNear, type Stroke } from '../model/stroke';
+import type { Stroke } from '../model/stroke';
+import { strokesNear } from '../model/strokesNear';
 import { centreLineOf } from './centreLine';
 import { sweepBetween, sweptSpans, type Sweep } from './sweep';
 
