@@ -4,15 +4,30 @@ import type { DocumentPickerAsset } from 'expo-document-picker';
 import { takingTurns } from '@/page/model/turns';
 import { callsTo } from '../workerCalls.web';
 import type { Bulk } from './bulk';
-import type { WriteRequest } from './bulkWorker';
+import type { WriteReply, WriteRequest } from './bulkWorker';
 import { blobAt } from './disk.web';
-import type { ByteSource } from './types';
+import type { Bytes, ByteSource } from './types';
 
 const WRITES_AHEAD = 4;
+const PIECE_BYTES = 2 ** 20;
 
-const writer = callsTo<WriteRequest, unknown>(
+const writer = callsTo<WriteRequest, WriteReply>(
     () => new Worker(new URL('./bulkWorker', window.location.href)),
 );
+
+// The same few buffers go back and forth, so no memory waits for the worker to collect it.
+const spares: ArrayBuffer[] = [];
+
+function copyOf(piece: Uint8Array): Bytes {
+    const copy = new Uint8Array(spares.pop() ?? new ArrayBuffer(PIECE_BYTES), 0, piece.length);
+    copy.set(piece);
+    return copy;
+}
+
+async function ask(request: WriteRequest): Promise<void> {
+    const { bytes } = await writer.call(request);
+    if (bytes) spares.push(bytes.buffer);
+}
 
 function streamed(blob: Blob): ByteSource {
     const inTurn = takingTurns();
@@ -35,6 +50,8 @@ function streamed(blob: Blob): ByteSource {
                     bytes = new Uint8Array(value.buffer);
                     filled += value.length;
                 }
+                // Otherwise its pipe would stay until it is collected.
+                if (position >= blob.size) await reader.cancel();
                 return bytes;
             }),
     };
@@ -47,17 +64,19 @@ export const bulk: Bulk = {
     openPicked: async (picked) => streamed((picked as DocumentPickerAsset).file!),
 
     async writeInPieces(path, produce) {
-        const underWay: Promise<unknown>[] = [];
-        const send = (action: WriteRequest['action'], bytes?: WriteRequest['bytes']): void => {
-            underWay.push(writer.call({ action, path, bytes }));
+        const underWay: Promise<void>[] = [];
+        const send = (action: WriteRequest['action'], bytes?: Bytes): void => {
+            underWay.push(ask({ action, path, bytes }));
             // A failure is met when the call leaves the queue.
             underWay.at(-1)!.catch(() => undefined);
         };
         send('open');
         try {
             await produce(async (bytes) => {
-                send('append', bytes.slice());
-                if (underWay.length > WRITES_AHEAD) await underWay.shift();
+                for (let at = 0; at < bytes.length; at += PIECE_BYTES) {
+                    send('append', copyOf(bytes.subarray(at, at + PIECE_BYTES)));
+                    if (underWay.length > WRITES_AHEAD) await underWay.shift();
+                }
             });
         } finally {
             send('close');

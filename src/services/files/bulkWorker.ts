@@ -6,6 +6,9 @@ export interface WriteRequest {
     readonly bytes?: Uint8Array<ArrayBuffer>;
 }
 
+/** The request's own, handed back to be filled again. */
+export type WriteReply = Pick<WriteRequest, 'bytes'>;
+
 /** Only workers have these, so TypeScript's description of the DOM leaves them out. */
 interface DirectFile {
     write(bytes: Uint8Array): number;
@@ -24,7 +27,7 @@ async function open(path: string): Promise<DirectFile> {
     return (file as { createSyncAccessHandle(): Promise<DirectFile> }).createSyncAccessHandle();
 }
 
-answerCalls(async ({ action, path, bytes }: WriteRequest) => {
+answerCalls<WriteRequest, WriteReply>(async ({ action, path, bytes }) => {
     if (action === 'open') files.set(path, await open(path));
     const file = files.get(path);
     if (!file) throw new Error(`${path} is not open`);
@@ -34,7 +37,5 @@ answerCalls(async ({ action, path, bytes }: WriteRequest) => {
         files.delete(path);
         file.close();
     }
-    // Frees it now, for the next piece to use.
-    bytes?.buffer.transfer(0);
-    return {};
+    return { bytes };
 });

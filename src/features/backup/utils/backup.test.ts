@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import * as v from 'valibot';
 import { defineSetting } from '@/services/database/settings';
 import { cachePath, fileSize, mediaPath, readFile, removePath, writeFile } from '@/services/files';
@@ -232,6 +233,8 @@ describe('low space', () => {
         await expect(restore(backup)).rejects.toThrow(CancelledError);
         await expect(backUp()).rejects.toThrow(CancelledError);
         expect(written).toEqual([]);
+        // Nor does the picker's copy go on taking room.
+        expect(readdirSync(storage.root, { recursive: true }).join()).not.toContain('a.snbackup');
     });
 });
 

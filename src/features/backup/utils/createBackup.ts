@@ -26,25 +26,29 @@ export interface CreatedBackup {
     readonly missingFiles: number;
 }
 
-async function presentMedia(
-    paths: readonly string[],
-): Promise<{ files: StoredPath[]; bytes: number }> {
-    const files = paths.map(mediaPath);
-    const sizes = await Promise.all(files.map(fileSize));
-    return {
-        files: files.filter((_, index) => sizes[index] !== null),
-        bytes: sizes.reduce<number>((total, size) => total + (size ?? 0), 0),
-    };
+/** Adds the size of each file that isn't in `sizes` yet, or null where the file is missing. */
+async function measure(media: readonly string[], sizes: Map<string, number | null>): Promise<void> {
+    const unknown = media.filter((path) => !sizes.has(path));
+    await Promise.all(
+        unknown.map(async (path) => sizes.set(path, await fileSize(mediaPath(path)))),
+    );
 }
 
 /** Gives the number of missing files. */
-function writeBackup(selection: Selection, to: StoredPath, job: Job): Promise<number> {
+async function writeBackup(selection: Selection, to: StoredPath, job: Job): Promise<number> {
+    const sizes = new Map<string, number | null>();
+    const { rowBytes, media: expected } = await weighLibrary(selection);
+    await measure(expected, sizes);
+    const mediaBytes = expected.reduce((total, path) => total + (sizes.get(path) ?? 0), 0);
+    await job.needSpace(rowBytes + SPACE_PER_BYTE * (rowBytes + mediaBytes));
+
     return withTempFolder(async (folder) => {
         const dump = childPath(folder, DUMP_NAME);
         const media = await dumpLibrary(selection, dump, job.advance);
-        const { files } = await presentMedia(media);
-        await packBackup([dump, ...files], to, job);
-        return media.length - files.length;
+        await measure(media, sizes);
+        const present = media.filter((path) => sizes.get(path) !== null);
+        await packBackup([dump, ...present.map(mediaPath)], to, job);
+        return media.length - present.length;
     });
 }
 
@@ -53,10 +57,6 @@ export async function createBackup(selection: Selection, job: Job): Promise<Crea
     job.begin('collecting');
     await finishOpenWork();
     await removePath(OUTBOX);
-
-    const { rowBytes, media } = await weighLibrary(selection);
-    const { bytes: mediaBytes } = await presentMedia(media);
-    await job.needSpace(rowBytes + SPACE_PER_BYTE * (rowBytes + mediaBytes));
 
     const now = Date.now();
     const name = `Study Notebook ${format(now, 'yyyy-MM-dd HH.mm')}.snbackup`;

@@ -18,6 +18,7 @@ import {
     MEDIA_FOLDER,
     mediaPath,
     moveFile,
+    releasePicked,
     removePath,
     inLanes,
     withTempFolder,
@@ -78,7 +79,9 @@ export async function restoreBackup(
 ): Promise<RestoredBackup> {
     try {
         return await withTempFolder(async (folder) => {
-            const notebooks = await stageBackup(picked, folder, job);
+            const notebooks = await stageBackup(picked, folder, job).finally(() =>
+                releasePicked(picked.uri),
+            );
             const plan = await choose(notebooks);
             if (!plan) throw new CancelledError();
             await finishOpenWork();
