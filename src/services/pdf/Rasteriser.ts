@@ -67,7 +67,11 @@ export class Rasteriser {
         }
     }
 
-    private async converse(path: string, job: Job, { signal, onSent }: JobOptions): Promise<unknown> {
+    private async converse(
+        path: string,
+        job: Job,
+        { signal, onSent }: JobOptions,
+    ): Promise<unknown> {
         if (signal?.aborted) throw new Cancelled();
         const file = await this.sources.open(path);
         if (!file) throw new PdfError('missing');

@@ -178,3 +178,22 @@ test('a scan whose image can’t be decoded says so, and one of a white sheet do
     );
     expect((await printOf(await scanned(Uint8Array.of(255)))).markedIn([0, 0, 50, 50])).toBeNull();
 });
+
+test('a page whose commands can’t be decoded says so, and an empty one does not', async () => {
+    const junk = Uint8Array.from({ length: 2000 }, (_, i) => 128 + ((i * i) % 127));
+    const garbled = await onePage([50, 50], (page, context) =>
+        page.node.addContentStream(
+            context.register(context.stream(junk, { Filter: 'FlateDecode' })),
+        ),
+    );
+    await expect(printOf(garbled)).rejects.toThrow('damaged');
+
+    // As LibreOffice saves one: a clip, and a list of every image in the file.
+    const empty = await onePage([50, 50], (page, context) => {
+        const image = context.stream(new Uint8Array(6e6), { Subtype: 'Image' });
+        page.node.setXObject(PDFName.of('Elsewhere'), context.register(image));
+        addContent(page, '0.1 w q 0 0 50 50 re W* n Q');
+    });
+    expect((await printOf(empty)).markedIn([0, 0, 50, 50])).toBeNull();
+    expect(webView.fileBytesSent()).toBeLessThan(3e6);
+});

@@ -41,7 +41,11 @@ export function ImportSheet({ run, close }: { run: ImportRun; close(): void }): 
     return (
         <>
             <Block height={PROGRESS_HEIGHT} justifyContent="center">
-                {state.fraction === null ? <Spinner /> : <ProgressBar label={doing} fraction={state.fraction} />}
+                {state.fraction === null ? (
+                    <Spinner />
+                ) : (
+                    <ProgressBar label={doing} fraction={state.fraction} />
+                )}
             </Block>
             {fileName}
             <Label color="quiet" textAlign="center" aria-live="polite" marginBottom="m">

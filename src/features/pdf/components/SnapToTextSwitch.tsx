@@ -1,13 +1,13 @@
 import TextSelect from 'lucide-react-native/icons/text-select';
 import type { ReactNode } from 'react';
-import { Chip, reportIfUnsaved } from '@/components';
+import { BarToggle, reportIfUnsaved } from '@/components';
 import { t } from '@/i18n';
 import { snapsToText } from '../stores/snapsToText';
 
 export function SnapToTextSwitch(): ReactNode {
     const snaps = snapsToText.useValue();
     return (
-        <Chip
+        <BarToggle
             role="switch"
             aria-checked={snaps}
             selected={snaps}

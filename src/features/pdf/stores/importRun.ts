@@ -2,7 +2,13 @@ import { createStore, type StoreApi } from 'zustand';
 import { t } from '@/i18n';
 import { holdMedia } from '@/services/database/mediaSweep';
 import type { PickedDocument } from '@/services/files';
-import { discardPdf, PdfError, takeInPdf, type ExaminedPdf, type IntakeProgress } from '@/services/pdf';
+import {
+    discardPdf,
+    PdfError,
+    takeInPdf,
+    type ExaminedPdf,
+    type IntakeProgress,
+} from '@/services/pdf';
 import type { PageRange } from '../utils/pageRange';
 
 export type ImportState =

@@ -1,12 +1,6 @@
 import type { Job, PageCut, Reply, Request } from '../protocol';
-import {
-    drawCut,
-    imageTypeFor,
-    isBlank,
-    showsOnlyBrokenImages,
-    type Bitmap,
-    type ImageType,
-} from './draw';
+import { hasUnreadableCommands, showsOnlyBrokenImages } from './blankPages';
+import { drawCut, imageTypeFor, isBlank, type Bitmap, type ImageType } from './draw';
 import { absentLetters } from './fonts/absentLetters';
 import { FallbackFonts } from './fonts/FallbackFonts';
 import { FontShelf } from './fonts/FontShelf';
@@ -35,6 +29,15 @@ type Outcome = Reply | { type: 'drawn'; bitmap: Bitmap };
 function forget(held: Held): void {
     held.pdf?.close();
     held.pdf = null;
+}
+
+/** For a page that has come out blank. */
+function isDamaged(held: Held, pdf: OpenPdf, pageNumber: number): boolean {
+    const damaged =
+        showsOnlyBrokenImages(pdf, pageNumber) || hasUnreadableCommands(pdf, pageNumber);
+    // The page's own parts were read to draw it. What else it lists may be the whole file.
+    if (held.file.misses.splice(0).length > 0) forget(held);
+    return damaged;
 }
 
 class Engine {
@@ -128,7 +131,8 @@ class Engine {
     }
 
     /** Null where it has to be tried again, with more of the file or with other fonts. */
-    private draw({ file, letters, sound }: Held, pdf: OpenPdf, cut: PageCut): Outcome | null {
+    private draw(held: Held, pdf: OpenPdf, cut: PageCut): Outcome | null {
+        const { file, letters, sound } = held;
         const { pageNumber } = cut;
         const absent = letters.get(pageNumber) ?? absentLetters(pdf, pageNumber);
         pdf.makeDrawable(pageNumber, this.shelf);
@@ -137,8 +141,9 @@ class Engine {
         if (absent !== pdf.letters) return null;
 
         const bitmap = drawCut(pdf, cut);
-        if (!sound.has(pageNumber) && isBlank(bitmap) && showsOnlyBrokenImages(pdf, pageNumber)) {
-            throw new Refused('pageDamaged');
+        if (!sound.has(pageNumber) && isBlank(bitmap)) {
+            if (file.misses.length > 0) return null;
+            if (isDamaged(held, pdf, pageNumber)) throw new Refused('pageDamaged');
         }
         sound.add(pageNumber);
         return { type: 'drawn', bitmap };

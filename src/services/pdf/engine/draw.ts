@@ -1,6 +1,5 @@
 import type { PageCut } from '../protocol';
 import type { OpenPdf } from './OpenPdf';
-import { isVisibleText, OBJECT, objectsOfType } from './pageObjects';
 import { bytesAt } from './pdfium';
 
 const WITH_ANNOTATIONS = 0x01;
@@ -36,21 +35,6 @@ export function drawCut(pdf: OpenPdf, { pageNumber, size, crop }: PageCut): Bitm
 
 export const isBlank = ({ rgba }: Bitmap): boolean =>
     new Uint32Array(rgba.buffer).every((pixel) => pixel === WHITE);
-
-/** As a scan does whose image can't be decoded, which PDFium draws as white with no error. */
-export function showsOnlyBrokenImages(pdf: OpenPdf, pageNumber: number): boolean {
-    const { api } = pdf;
-    const all = (type: number): number[] => objectsOfType(api, pdf.page(pageNumber), type);
-    if (all(OBJECT.path).length > 0 || all(OBJECT.text).some((run) => isVisibleText(api, run)))
-        return false;
-    const images = all(OBJECT.image);
-    const isBroken = (image: number): boolean => {
-        const decoded = api.FPDFImageObj_GetBitmap(image);
-        if (decoded) api.FPDFBitmap_Destroy(decoded);
-        return !decoded;
-    };
-    return images.length > 0 && images.every(isBroken);
-}
 
 const SAMPLE_STEP = 61;
 const FLAT_SHARE = 0.6;
