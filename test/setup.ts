@@ -10,7 +10,8 @@ jest.mock(
     () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// React Native defines this on a phone.
+// React Native defines these on a phone.
+globalThis.requestIdleCallback = (task) => setImmediate(task);
 globalThis.navigator ??= { product: 'ReactNative' };
 
 // Jest lays nothing out, and FlashList draws only the rows that it has measured room for.

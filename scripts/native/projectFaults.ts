@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { dependencies } from '../../package.json';
 
-// All for recording a lecture, but for the tab bar's tick.
+// All for recording and playing a lecture, but for the tab bar's tick.
 const NEEDED_PERMISSIONS = [
     'FOREGROUND_SERVICE',
     'FOREGROUND_SERVICE_MICROPHONE',
@@ -9,6 +9,7 @@ const NEEDED_PERMISSIONS = [
     'POST_NOTIFICATIONS',
     'RECORD_AUDIO',
     'VIBRATE',
+    'WAKE_LOCK',
 ];
 
 const text = (path: string) => readFileSync(path, 'utf8');

@@ -3,7 +3,5 @@
  * app to be in front, while an idle callback runs as soon as nothing else is queued.
  */
 export function nextTask(): Promise<void> {
-    // Node, which runs the tests and benchmarks, has no idle callbacks.
-    const later: (task: () => void) => unknown = globalThis.requestIdleCallback ?? setImmediate;
-    return new Promise((resolve) => later(() => resolve()));
+    return new Promise((resolve) => requestIdleCallback(() => resolve()));
 }

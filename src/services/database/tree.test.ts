@@ -23,7 +23,7 @@ const sketch = async () =>
 beforeEach(freshLibrary);
 
 describe('names', () => {
-    test.each(['', ' \n\t', 'x'.repeat(61)])('%j is refused', async (name) => {
+    test.each(['', ' \n\t', '\u200b \u200e', 'x'.repeat(61)])('%j is refused', async (name) => {
         await expect(createNotebook(name, 'clay')).rejects.toThrow(/name/);
         const place = await section(await notebook('Maths'), 'Limits');
         await expect(createSection(place, name)).rejects.toThrow(/name/);
