@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useContext, type ReactNode } from 'react';
+import { useContext, useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/i18n';
@@ -18,6 +18,8 @@ interface FrameProps {
     scroll?: boolean;
     /** Keeps a form or a short list to a readable width on tablets. */
     narrow?: boolean;
+    /** Scrolls back to the top whenever this changes, for news that is shown there. */
+    news?: unknown;
     children: ReactNode;
 }
 
@@ -33,10 +35,13 @@ function Frame({
     bar,
     scroll = true,
     narrow,
+    news,
     children,
 }: Omit<FrameProps, 'title'> & { bar: ReactNode }): ReactNode {
     const { top, left, right } = useSafeAreaInsets();
     const paddingBottom = useBottomClearance();
+    const scroller = useRef<ScrollView>(null);
+    useEffect(() => scroller.current?.scrollTo({ y: 0 }), [news]);
     const column = {
         width: '100%',
         maxWidth: narrow ? NARROW_WIDTH : undefined,
@@ -51,6 +56,7 @@ function Frame({
             <TextGrowth value={TEXT_GROWTH.bar}>{bar}</TextGrowth>
             {scroll ? (
                 <ScrollView
+                    ref={scroller}
                     keyboardShouldPersistTaps="handled"
                     automaticallyAdjustKeyboardInsets
                     contentContainerStyle={{ flexGrow: 1, paddingBottom }}

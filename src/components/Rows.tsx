@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Switch } from 'react-native';
-import { useColours } from '@/theme';
+import { Switch, useWindowDimensions } from 'react-native';
+import { TEXT_GROWTH, useColours } from '@/theme';
 import { Block } from './Block';
 import { Captioned } from './Captioned';
 import { Glyph, type Icon } from './Glyph';
@@ -63,7 +63,12 @@ interface ValueRowProps extends RowText {
 }
 
 export function ValueRow({ value, disabled, onPress, ...text }: ValueRowProps): ReactNode {
-    const content = (
+    // Large text leaves no room for the value beside the label.
+    const isStacked = useWindowDimensions().fontScale > TEXT_GROWTH.bar;
+    const quietText = [value, text.detail].filter(Boolean).join('. ');
+    const content = isStacked ? (
+        <RowLead {...text} detail={quietText} />
+    ) : (
         <>
             <RowLead {...text} />
             {value ? (
@@ -74,12 +79,11 @@ export function ValueRow({ value, disabled, onPress, ...text }: ValueRowProps): 
         </>
     );
     if (!onPress) return <Block {...ROW}>{content}</Block>;
-    const accessibilityHint = [value, text.detail].filter(Boolean).join('. ');
     return (
         <Tappable
             {...ROW}
             label={text.label}
-            accessibilityHint={accessibilityHint}
+            accessibilityHint={quietText}
             disabled={disabled}
             onPress={onPress}
         >

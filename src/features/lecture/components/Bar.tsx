@@ -7,7 +7,7 @@ export function Bar(props: ComponentProps<typeof Block>): ReactNode {
     const { bottom, left, right } = useSafeAreaInsets();
     return (
         <Block
-            backgroundColor="card"
+            backgroundColor="screen"
             borderTopWidth={1}
             borderColor="hairline"
             style={{ paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
