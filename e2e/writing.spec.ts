@@ -26,11 +26,6 @@ const COLOUR_NAMES = HIGHLIGHT_TOKENS.map((token) =>
     token.replace(/.*-(.)/, (_, first) => first.toUpperCase()),
 );
 
-/** The GPU draws a live stroke and the CPU its tiles, and they may round a colour differently. */
-function expectAlike(a, b) {
-    if (a.some((channel, i) => Math.abs(channel - b[i]) > 2)) expect(a).toEqual(b);
-}
-
 async function reopen(page, ...folders) {
     await openApp(page);
     await openTab(page, 'Library');
@@ -70,7 +65,7 @@ test('check 4, H3, H5, H6: highlights are even, under the pen and erasable alone
             const [ink, ground, ...rest] = colours.splice(0, length);
             const crossings = rest.splice(0, inkXs.length);
             expect(crossings).toEqual(inkXs.map(() => ink));
-            for (const colour of rest) expectAlike(colour, rest[0]);
+            for (const colour of rest) expect(colour).toEqual(rest[0]);
             return { ink, ground, band: rest[0] };
         });
     }
@@ -113,7 +108,7 @@ test('check 4, H3, H5, H6: highlights are even, under the pen and erasable alone
         await choose(page, 'Pen');
         await glass.dash([upright(later)]);
         const lifted = await expectBands(everyRow, [earlier, later]);
-        lifted.forEach((band, i) => expectAlike(band, whileDown[i]));
+        expect(lifted).toEqual(whileDown);
         expect(new Set(whileDown.map(String)).size).toBe(rows.length);
 
         await glass.dash([upright(later)], { sideButton: true });

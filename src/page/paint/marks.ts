@@ -37,5 +37,7 @@ export function layerColour(palette: PagePalette, nib: Nib, tone: Tone): SkColor
     const colour = Skia.Color(palette.marks[tone][nib.colourToken]);
     if (nib.tool === 'pen') return colour;
     const floor = tone === 'dark' ? 0.5 : 0;
-    return colour.map((channel, index) => (index === 3 ? 1 : floor + channel / 2));
+    // Whole bytes, so that the live stroke and its tile don't round differently.
+    const halved = (channel: number): number => Math.round(255 * (floor + channel / 2)) / 255;
+    return colour.map((channel, index) => (index === 3 ? 1 : halved(channel)));
 }

@@ -9,7 +9,7 @@ export async function copyInPieces(
     append: Append,
     onCopied?: OnCopied,
 ): Promise<void> {
-    for (let copied = 0, more = true; more; ) {
+    for (let copied = 0, more = true; more;) {
         const piece = await read(copied, PIECE_BYTES);
         await append(piece);
         copied += piece.length;

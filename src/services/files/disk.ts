@@ -74,11 +74,6 @@ export const disk: Disk = {
         return { size: file.size, read: async (start, length) => bytesOf(file, start, length) };
     },
 
-    async openPicked(uri, spare) {
-        await disk.takeIn(uri, spare);
-        return disk.openFile(spare);
-    },
-
     async fileSize(path) {
         const file = fileAt(path);
         return file.exists ? file.size : null;

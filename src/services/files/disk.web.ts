@@ -52,8 +52,6 @@ export const disk: Disk = {
 
     openFile: (path) => blobAt(path).then(sourceOf),
 
-    openPicked: (uri) => pickedBlob(uri).then(sourceOf),
-
     fileSize: (path) => blobAt(path).then((blob) => blob.size, nullIfAbsent),
 
     async listFolder(path) {

@@ -7,7 +7,6 @@ export const {
     moveFile,
     readFile,
     openFile,
-    openPicked,
     releasePicked,
     releaseUri,
     removePath,

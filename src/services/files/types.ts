@@ -24,8 +24,6 @@ export interface Disk {
     writeInPieces(path: StoredPath, produce: (append: Append) => Promise<void>): Promise<void>;
     readFile(path: StoredPath): Promise<Bytes>;
     openFile(path: StoredPath): Promise<ByteSource>;
-    /** Opens a picked file. Where it can't be read in its place, it is taken in at `spare`. */
-    openPicked(uri: string, spare: StoredPath): Promise<ByteSource>;
     /** Null when there is no such file. */
     fileSize(path: StoredPath): Promise<number | null>;
     /** Empty when there is no such folder. */

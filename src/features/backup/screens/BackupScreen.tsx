@@ -32,7 +32,7 @@ export function BackupScreen(): ReactNode {
     }
 
     return (
-        <StackFrame title={t('backup.title')} narrow>
+        <StackFrame title={t('backup.title')} news={Boolean(progress) || outcome} narrow>
             {progress && <ProgressCard {...progress} onCancel={cancel} />}
             {outcome && <OutcomeCard {...outcome} />}
             <RowGroup caption={t('backup.backUpCaption')}>

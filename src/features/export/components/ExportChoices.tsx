@@ -5,7 +5,7 @@ import Folder from 'lucide-react-native/icons/folder';
 import Notebook from 'lucide-react-native/icons/notebook';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
-import { ActionButton, Block, Label, MenuRow, openSheet } from '@/components';
+import { ActionButton, Block, Captioned, Label, MenuRow, openSheet } from '@/components';
 import { ensureAllowed, useAllows } from '@/features/pro';
 import { t } from '@/i18n';
 import type { ItemRef } from '@/services/database/place';
@@ -16,17 +16,6 @@ import { runExport } from './runExport';
 const SCOPE_ICONS = { note: FileText, section: Folder, notebook: Notebook };
 const FORMAT_ICONS = { pdf: Files, zip: FileArchive };
 const MANY_NOTES = { kind: 'notebookExport' } as const;
-
-function Choices({ caption, children }: { caption: string; children: ReactNode }): ReactNode {
-    return (
-        <Block gap="s">
-            <Label variant="caption" role="heading" paddingLeft="xs">
-                {caption}
-            </Label>
-            {children}
-        </Block>
-    );
-}
 
 function ExportChoices({ item, close }: { item: ItemRef; close(): void }): ReactNode {
     const proNote = useAllows()(MANY_NOTES) ? undefined : t('export.pro');
@@ -42,7 +31,7 @@ function ExportChoices({ item, close }: { item: ItemRef; close(): void }): React
 
     return (
         <Block gap="m">
-            <Choices caption={t('export.scopeCaption')}>
+            <Captioned caption={t('export.scopeCaption')}>
                 {[...new Set([item.kind, 'notebook'] as const)].map((kind) => (
                     <MenuRow
                         key={kind}
@@ -53,9 +42,9 @@ function ExportChoices({ item, close }: { item: ItemRef; close(): void }): React
                         onPress={() => setScope(kind)}
                     />
                 ))}
-            </Choices>
+            </Captioned>
             {scope !== 'note' && (
-                <Choices caption={t('export.formatCaption')}>
+                <Captioned caption={t('export.formatCaption')}>
                     {EXPORT_FORMATS.map((each) => (
                         <MenuRow
                             key={each}
@@ -65,7 +54,7 @@ function ExportChoices({ item, close }: { item: ItemRef; close(): void }): React
                             onPress={() => setFormat(each)}
                         />
                     ))}
-                </Choices>
+                </Captioned>
             )}
             <Label variant="detail" textAlign="center">
                 {t('export.themeHint')}

@@ -1,6 +1,6 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import type { StoredPath } from '@/services/files';
-import { read, wrap, write } from '../connection';
+import { LARGE_CACHE, read, wrap, write } from '../connection';
 import { isMediaPath, mediaRefs, repointMedia } from '../mediaRefs';
 import { migrate } from '../migrations';
 import { selectNotebooks, type Notebook } from '../notebooks';
@@ -69,8 +69,7 @@ export async function stageLibrary(
 ): Promise<Notebook[]> {
     await discardStaged();
     return withStaged(async (sql) => {
-        // Ids are random, so their indexes are written all over. The size is in KB.
-        await sql.script('PRAGMA cache_size = -32000; BEGIN');
+        await sql.script(`${LARGE_CACHE}; BEGIN`);
         await migrate(sql, format);
         const dumpedTables = await describeTables(sql);
         await readBlocks(dump, async (block, fraction) => {
