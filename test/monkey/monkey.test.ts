@@ -1,5 +1,6 @@
 // Thousands of random actions, with failed writes and kills. MONKEY_SEED=N plays another game.
 import { launch } from './launch';
+import { fakeClock } from '../clock';
 import { disk } from '../standIns/expo-sqlite';
 import { storage } from '../standIns/expo-file-system';
 import { digest, expectSoundLibrary, storedPages } from './checks';
@@ -76,7 +77,7 @@ async function relaunch(monkey) {
 }
 
 test(`a monkey with seed ${SEED} leaves a sound library, and loses no stroke`, async () => {
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+    fakeClock();
     disk.files.clear();
     storage.wipe();
     const monkey = new Monkey(SEED);

@@ -4,6 +4,7 @@ import { listRecordings } from '@/services/database/recordings';
 import { mediaPath, readFile } from '@/services/files';
 import { openNote } from '@/services/pages';
 import { backUp, restore } from '@test/backups';
+import { fakeClock } from '@test/clock';
 import { disk } from '@test/database';
 import { readMp4 } from '@test/lecture/readMp4';
 import { addFullNotebook, freshDevice, libraryState, query } from '@test/sampleLibrary';
@@ -15,9 +16,7 @@ let note;
 
 /** Leaves three seconds being recorded, and a stroke that no timer will save. */
 async function workOn() {
-    jest.useFakeTimers({
-        doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
-    });
+    fakeClock();
     await startRecording(library.note);
     await jest.advanceTimersByTimeAsync(3000);
     const stroke = strokeThrough(

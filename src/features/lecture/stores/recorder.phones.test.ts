@@ -4,6 +4,7 @@ import { write } from '@/services/database/connection';
 import { sweepMedia } from '@/services/database/mediaSweep';
 import { listRecordings } from '@/services/database/recordings';
 import { listFiles, MEDIA_FOLDER, mediaPath, readFile } from '@/services/files';
+import { fakeClock } from '@test/clock';
 import { disk } from '@test/database';
 import { bytesStored, fillDisk } from '@test/lecture/fullDisk';
 import { NOTE, phoneWithNote } from '@test/lecture/lectureNote';
@@ -65,7 +66,7 @@ async function recordFor(seconds) {
 beforeEach(async () => {
     await phoneWithNote();
     setNotice(null);
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+    fakeClock();
 });
 
 afterEach(async () => {
@@ -233,7 +234,8 @@ describe('a full disk', () => {
     });
 
     it.each([
-        ['running', 'storageFull', () => pass(1)],
+        // Stop only waits here for the save that is under way. By itself it would leave no notice.
+        ['running', 'storageFull', () => pass(1).then(finishRecording)],
         ['killed', 'recovered', killAndLaunch],
     ])('that comes at once leaves a %s app a seekable file', async (_, cause, goOn) => {
         await recordFor(1);
