@@ -30,7 +30,7 @@ export function SizeButtons<Size extends string>({
             alignItems="center"
             justifyContent="center"
             borderRadius="l"
-            backgroundColor={size === value ? 'recessed' : 'clear'}
+            backgroundColor={size === value ? 'hairline' : 'clear'}
             onPress={() => onChange(steps ? next : size)}
         >
             {sampleOf(size)}
