@@ -110,7 +110,7 @@ export class PageEngine extends ViewMirror implements PageView {
 
     private followView(view: View): void {
         if (this.stageClosed) return;
-        if (this.hasView && view.width !== this.viewport.view.width) {
+        if (this.hasView && !this.isJumping && view.width !== this.viewport.view.width) {
             clearTimeout(this.zooming);
             this.zooming = setTimeout(() => {
                 this.zooming = undefined;

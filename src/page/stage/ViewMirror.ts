@@ -22,6 +22,8 @@ export class ViewMirror {
     /** False until the stage has a size, and so takes input. */
     hasView = false;
     protected viewport: Viewport;
+    /** Whether the next view answers `show`, and so is no step of a gesture. */
+    protected isJumping = false;
     private hasSize = false;
     private readonly listeners = new Set<() => void>();
 
@@ -73,6 +75,7 @@ export class ViewMirror {
 
     show(anchor: Anchor): void {
         if (!this.hasView) this.opening = anchor;
+        this.isJumping = true;
         this.arrange(anchor);
     }
 
@@ -109,6 +112,7 @@ export class ViewMirror {
 
     protected mirrorView(view: View): void {
         this.hasView = true;
+        this.isJumping = false;
         this.viewport = { ...this.viewport, view };
         for (const listener of this.listeners) listener();
     }
