@@ -6,7 +6,11 @@ const canvasKit = Asset.fromModule(require('canvaskit-wasm/bin/full/canvaskit.wa
 
 // Skia's modules take CanvasKit as they load, so the app is required only once it is there.
 LoadSkiaWeb({ locateFile: () => canvasKit.uri }).then(
-    () => registerRootComponent(require('./App').default),
+    () => {
+        registerRootComponent(require('./App').default);
+        // Its worker starts now, so that export works once the connection has gone.
+        require('@/services/print/jpegEncoder.web');
+    },
     (failure) => {
         document.body.textContent = require('@/i18n').t('launch.noEngine', {
             cause: failure.message,

@@ -9,42 +9,34 @@ interface Message {
 
 type Answer<Reply> = { reply: Reply } | { failure: string };
 
-export interface WorkerCalls<Request, Reply> {
-    call(request: Request): Promise<Reply>;
-    stop(): void;
-}
-
 const moved = ({ bytes }: Message): StructuredSerializeOptions => ({
     transfer: bytes ? [bytes.buffer] : [],
 });
 
-/** The worker starts with the first call, and again after it has crashed or been stopped. */
+/** The worker starts now, while its script can be fetched, and again after a crash. */
 export function callsTo<Request extends Message, Reply>(
     start: () => Worker,
-): WorkerCalls<Request, Reply> {
+): (request: Request) => Promise<Reply> {
     const waiting: ((answer: Answer<Reply>) => void)[] = [];
-    let worker: Worker | undefined;
+    let worker: Worker | undefined = listenTo(start());
 
-    function stop(): void {
-        worker?.terminate();
-        worker = undefined;
-        for (const settle of waiting.splice(0)) settle({ failure: 'The worker stopped' });
+    function listenTo(started: Worker): Worker {
+        started.onmessage = ({ data }: MessageEvent<Answer<Reply>>) => waiting.shift()?.(data);
+        started.onerror = () => {
+            started.terminate();
+            worker = undefined;
+            for (const settle of waiting.splice(0)) settle({ failure: 'The worker stopped' });
+        };
+        return started;
     }
 
-    function call(request: Request): Promise<Reply> {
-        return new Promise((resolve, reject) => {
-            worker ??= Object.assign(start(), {
-                onmessage: ({ data }: MessageEvent<Answer<Reply>>) => waiting.shift()?.(data),
-                onerror: stop,
-            });
-            worker.postMessage(request, moved(request));
+    return (request) =>
+        new Promise((resolve, reject) => {
+            (worker ??= listenTo(start())).postMessage(request, moved(request));
             waiting.push((answer) =>
                 'reply' in answer ? resolve(answer.reply) : reject(new Error(answer.failure)),
             );
         });
-    }
-
-    return { call, stop };
 }
 
 /** For the worker's own entry. */

@@ -11,7 +11,7 @@ import type { Bytes, ByteSource } from './types';
 const WRITES_AHEAD = 4;
 const PIECE_BYTES = 2 ** 20;
 
-const writer = callsTo<WriteRequest, WriteReply>(
+const callWriter = callsTo<WriteRequest, WriteReply>(
     () => new Worker(new URL('./bulkWorker', window.location.href)),
 );
 
@@ -25,7 +25,7 @@ function copyOf(piece: Uint8Array): Bytes {
 }
 
 async function ask(request: WriteRequest): Promise<void> {
-    const { bytes } = await writer.call(request);
+    const { bytes } = await callWriter(request);
     if (bytes) spares.push(bytes.buffer);
 }
 

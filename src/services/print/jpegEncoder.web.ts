@@ -3,11 +3,12 @@ import type { Image } from 'canvaskit-wasm';
 import { callsTo } from '../workerCalls.web';
 import type { JpegReply, JpegRequest } from './jpegWorker';
 
-export interface JpegEncoder {
-    /** Copies an opaque image's pixels at once. Call it again only when the last has settled. */
-    encode(image: SkImage): Promise<ArrayBuffer>;
-    close(): void;
-}
+/** Copies an opaque image's pixels at once. Call it again only when the last has settled. */
+export type EncodeJpeg = (image: SkImage) => Promise<ArrayBuffer>;
+
+const callEncoder = callsTo<JpegRequest, JpegReply>(
+    () => new Worker(new URL('./jpegWorker', window.location.href)),
+);
 
 /** Into `spare` where it is large enough, since fresh memory costs more than the copy. */
 function pixelsOf(image: Image, spare: Uint8Array<ArrayBuffer>): JpegRequest {
@@ -26,18 +27,12 @@ function pixelsOf(image: Image, spare: Uint8Array<ArrayBuffer>): JpegRequest {
 }
 
 /** The browser's encoder is three times as fast as CanvasKit's, and works off the main thread. */
-export function openJpegEncoder(): JpegEncoder {
-    const worker = callsTo<JpegRequest, JpegReply>(
-        () => new Worker(new URL('./jpegWorker', window.location.href)),
-    );
+export function jpegEncoder(): EncodeJpeg {
     let spare = new Uint8Array();
-    return {
-        async encode(image) {
-            const pixels = pixelsOf(JsiSkImage.fromValue<Image>(image as JsiSkImage), spare);
-            const { bytes, jpeg } = await worker.call(pixels);
-            spare = bytes;
-            return jpeg;
-        },
-        close: worker.stop,
+    return async (image) => {
+        const pixels = pixelsOf(JsiSkImage.fromValue<Image>(image as JsiSkImage), spare);
+        const { bytes, jpeg } = await callEncoder(pixels);
+        spare = bytes;
+        return jpeg;
     };
 }

@@ -35,7 +35,6 @@ async function printPages<Page extends PageSize>(
         await joining;
     } finally {
         await joiningEnded;
-        printer.close();
     }
 }
 

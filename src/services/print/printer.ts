@@ -27,6 +27,5 @@ export function openPrinter(): Printer {
             jpegs.length >= PAGES_PER_BATCH ||
             jpegs.reduce((total, jpeg) => total + jpeg.length, 0) >= CHARACTERS_PER_BATCH,
         print: () => printHtml(sheetsHtml(jpegs.splice(0))),
-        close: () => undefined,
     };
 }

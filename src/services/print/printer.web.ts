@@ -1,17 +1,17 @@
 // On the web expo-print only opens the print dialog, so pdf-lib lays out the same sheets.
 import { PDFDocument } from '@cantoo/pdf-lib';
-import { openJpegEncoder } from './jpegEncoder.web';
+import { jpegEncoder } from './jpegEncoder.web';
 import { PAGES_PER_BATCH, SHEET, SQUARE, type Printer } from './types';
 
 export function openPrinter(): Printer {
-    const encoder = openJpegEncoder();
+    const encode = jpegEncoder();
     const jpegs: Promise<ArrayBuffer>[] = [];
     let encoding: Promise<unknown> | undefined;
     return {
         // Each page is encoded while the next is drawn.
         async add(image) {
             await encoding;
-            const jpeg = encoder.encode(image);
+            const jpeg = encode(image);
             jpegs.push(jpeg);
             // A failure is met in `print`.
             encoding = jpeg.catch(() => undefined);
@@ -28,6 +28,5 @@ export function openPrinter(): Printer {
             await pdf.flush();
             return pdf;
         },
-        close: encoder.close,
     };
 }

@@ -28,5 +28,4 @@ export interface Printer {
     isFull(): boolean;
     /** Makes a PDF with a sheet for each image so far, and at once has room for more. */
     print(): Promise<PDFDocument>;
-    close(): void;
 }

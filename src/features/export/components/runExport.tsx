@@ -47,8 +47,8 @@ export async function runExport(item: ItemRef, format: ExportFormat): Promise<vo
         onClose: () => stop.abort(),
     });
     try {
-        // Loaded now, so that start-up doesn't pay for the PDF writer.
-        const { exportItem } = await import('../utils/exportItem');
+        // Run only now, so that start-up doesn't pay for the PDF writer. `import()` would fetch it.
+        const { exportItem }: typeof import('../utils/exportItem') = require('../utils/exportItem');
         const file = await exportItem({
             item,
             format,
