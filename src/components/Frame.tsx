@@ -101,6 +101,7 @@ export function BackButton(): ReactNode {
         <IconButton
             icon={ChevronLeft}
             label={t('common.back')}
+            repeats
             onPress={() => navigation.goBack()}
         />
     );

@@ -4,6 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 import { Block } from '@/components';
 import { SheetHost } from '@/components/sheet/SheetHost';
 import { useSheets } from '@/components/sheet/sheets';
+import { shieldLastPress, TapShield } from '@/components/TapShield';
 import { ToastHost } from '@/components/toasts';
 import { BackupScreen } from '@/features/backup';
 import { EditorScreen } from '@/features/editor';
@@ -51,6 +52,7 @@ export function Screens(): ReactNode {
         <NavigationContainer
             ref={navigator}
             theme={useNavigationTheme()}
+            onStateChange={shieldLastPress}
             documentTitle={{ formatter: () => t('launch.appName') }}
         >
             <UnderSheets>
@@ -82,6 +84,7 @@ export function Screens(): ReactNode {
             <PdfHost />
             <SheetHost />
             <ToastHost />
+            <TapShield />
         </NavigationContainer>
     );
 }

@@ -1,6 +1,7 @@
 import { createContext, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
+import { shieldLastPress } from '../TapShield';
 
 export interface SheetOptions {
     title: string;
@@ -19,6 +20,7 @@ export interface Sheet extends SheetOptions {
 
 /** The open sheets, the uppermost last. */
 export const useSheets = create<readonly Sheet[]>(() => []);
+useSheets.subscribe(shieldLastPress);
 
 /** Lets a sheet's content answer a dismissal itself. Null gives it back to the sheet. */
 type InterceptDismissal = (handler: (() => void) | null) => void;

@@ -20,6 +20,7 @@ export default {
     export: 'Export',
     more: 'Note options',
     renameNote: 'Rename note',
+    renameTitled: 'Rename “{{title}}”',
     favourite: 'Add to favourites',
     unfavourite: 'Remove from favourites',
     tags: 'Tags',

@@ -1,4 +1,4 @@
-export { openNote, saveOpenNotes, useNoteTroubles, type OpenNote } from './openNotes';
+export { keepingOpen, openNote, saveOpenNotes, useNoteTroubles, type OpenNote } from './openNotes';
 export { pageAssets, readSubject } from './renderPage';
 export { saveOnLeaving } from './saveOnLeaving';
 export { drawPreview } from './previews';

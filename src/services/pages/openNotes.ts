@@ -48,6 +48,14 @@ function letGoIfDone(noteId: string): void {
     sweepMedia().catch(() => undefined);
 }
 
+function holdOpen(note: Held): OpenNote['close'] {
+    note.users++;
+    return () => {
+        note.users--;
+        return note.autosave.flush().catch(() => undefined);
+    };
+}
+
 export async function openNote(noteId: string): Promise<OpenNote> {
     const pages = salvaged(noteId, await readPages(noteId));
     if (pages.length === 0) throw new Error('The note has no readable page');
@@ -67,14 +75,13 @@ export async function openNote(noteId: string): Promise<OpenNote> {
         held.set(noteId, { document, autosave, releaseMedia: holdMedia(), users: 0 });
     }
     const note = held.get(noteId)!;
-    note.users++;
-    return {
-        document: note.document,
-        close: () => {
-            note.users--;
-            return note.autosave.flush().catch(() => undefined);
-        },
-    };
+    return { document: note.document, close: holdOpen(note) };
+}
+
+/** Keeps an open note open until `work` has edited it, even if its editor closes meanwhile. */
+export function keepingOpen<T>({ noteId }: NoteDocument, work: () => Promise<T>): Promise<T> {
+    const note = held.get(noteId);
+    return work().finally(note && holdOpen(note));
 }
 
 /** Rejects if some ink couldn't be saved. */

@@ -59,7 +59,7 @@ export function PageInput(props: PageInputProps): ReactNode {
     useLayoutEffect(() => takeFocus(), [jump, isShown]);
     useLayoutEffect(() => view.conceal([id]), [view, id]);
     useLayoutEffect(() => () => view.conceal([]), [view]);
-    useEffect(() => inputQuirks.holdFocus?.(), []);
+    useEffect(() => inputQuirks.holdFocus?.(input), []);
     useEffect(() => reveal(), [jump, offset, pageId, block.text, block.y, covered]);
 
     function onKeyPress(event: TextInputKeyPressEvent): void {

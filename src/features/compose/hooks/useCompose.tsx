@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useMemo, type ReactNode } from 'react';
 import type { NoteDocument } from '@/page/model/NoteDocument';
+import type { Page } from '@/page/model/page';
 import type { PageView } from '@/page/stage/pageView';
 import { Typist } from '@/page/text/Typist';
 import { arrangeTool } from '@/page/tools/arrange';
@@ -8,6 +9,7 @@ import { Selection } from '@/page/tools/Selection';
 import { shapeTool } from '@/page/tools/shape';
 import type { PageTool } from '@/page/tools/tool';
 import { bundledFonts } from '@/services/fonts';
+import { keepingOpen } from '@/services/pages';
 import type { InkToken } from '@/theme/pagePalette';
 import { ComposeOverlay } from '../components/ComposeOverlay';
 import { FormatBar } from '../components/FormatBar';
@@ -24,6 +26,8 @@ interface ComposeOptions {
     view: PageView;
     tool: ComposeTool | null;
     colourToken: InkToken;
+    /** The last time that the student turned to a page by name, which the caret follows. */
+    turn?: { readonly page: Page } | null;
     pickTool(tool: ComposeTool): void;
 }
 
@@ -43,6 +47,7 @@ export function useCompose({
     view,
     tool,
     colourToken,
+    turn,
     pickTool,
 }: ComposeOptions): Compose {
     const typist = useMemo(() => new Typist(document, bundledFonts, reportTextFailure), [document]);
@@ -54,10 +59,14 @@ export function useCompose({
         if (tool === 'keyboard') typist.caret.moveToEnd(view.focus().page).catch(reportTextFailure);
         else typist.caret.hide();
     });
+    const followTurn = useEffectEvent(() => {
+        if (turn && tool === 'keyboard') typist.caret.moveToEnd(turn.page).catch(reportTextFailure);
+    });
     // Loaded ahead of need, so that the first key after choosing a tool isn't lost.
     // A failure is reported when the fonts are needed, and not to someone who only writes by hand.
     useEffect(() => void bundledFonts.load('').catch(() => undefined), []);
     useEffect(() => enterTool(), [tool, document]);
+    useEffect(() => followTurn(), [turn]);
     useEffect(() => () => selection.clear(), [selection]);
     useEffect(() => selection.recolour(colourToken), [selection, colourToken]);
 
@@ -93,5 +102,5 @@ export function useCompose({
     }
 
     const overlay = <ComposeOverlay view={view} typist={typist} selection={selection} />;
-    return { ...parts, overlay, addPhoto };
+    return { ...parts, overlay, addPhoto: () => void keepingOpen(document, addPhoto) };
 }

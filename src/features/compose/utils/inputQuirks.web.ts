@@ -16,13 +16,19 @@ export const inputQuirks: InputQuirks = {
     // A browser scrolls what is merely hidden, to follow the caret.
     clip: { overflow: 'clip' } as unknown as ViewStyle,
     keyLag: 0,
-    holdFocus() {
+    holdFocus(input) {
+        const listening = new AbortController();
         const hold = (event: MouseEvent): void => {
-            if (!(event.target as Element).closest('textarea, input, button'))
-                event.preventDefault();
+            if (!(event.target as Element).closest('textarea, input')) event.preventDefault();
         };
-        document.addEventListener('mousedown', hold);
-        return () => document.removeEventListener('mousedown', hold);
+        // A sheet takes the focus, and leaves it with nothing when it closes.
+        const regain = ({ target, key }: KeyboardEvent): void => {
+            const isFree = target === document.body && !document.querySelector('[role=dialog]');
+            if (isFree && key !== 'Tab') input.current?.focus();
+        };
+        document.addEventListener('mousedown', hold, listening);
+        document.addEventListener('keydown', regain, listening);
+        return () => listening.abort();
     },
     focusAt(input, offset) {
         areaOf(input).setSelectionRange(offset, offset);

@@ -1,3 +1,4 @@
+import type { RefObject } from 'react';
 import type { TextInput, TextStyle, ViewStyle } from 'react-native';
 
 export interface Range {
@@ -13,8 +14,8 @@ export interface InputQuirks {
     readonly clip: ViewStyle;
     /** How long after changing the text a key may still be reported, in milliseconds. */
     readonly keyLag: number;
-    /** Stops touches on the page from taking the focus, until the returned function is called. */
-    holdFocus?(): () => void;
+    /** Keeps the keys going to the input, whatever is tapped, until the returned function is called. */
+    holdFocus?(input: RefObject<TextInput | null>): () => void;
     focusAt(input: TextInput, offset: number): void;
     selectionOf(input: TextInput, lastReported: Range): Range;
 }

@@ -55,7 +55,13 @@ export function PageStrip({ session }: { session: Session }): ReactNode {
     const { pages, index: current } = usePages(session);
     const [opensAt] = useState(current);
     return (
-        <Block height={STRIP_HEIGHT} borderTopWidth={1} borderColor="hairline">
+        <Block
+            height={STRIP_HEIGHT}
+            flexShrink={1}
+            overflow="hidden"
+            borderTopWidth={1}
+            borderColor="hairline"
+        >
             <FlashList
                 horizontal
                 data={pages}
@@ -71,7 +77,7 @@ export function PageStrip({ session }: { session: Session }): ReactNode {
                             borderWidth={2}
                             borderColor={index === current ? 'accent' : 'hairline'}
                             overflow="hidden"
-                            onPress={() => session.engine.showPage(page.id)}
+                            onPress={() => session.turnTo(page)}
                             onLongPress={() => openPageMenu(session, page, index)}
                         >
                             <PagePreview key={page.id} pageId={page.id} {...THUMBNAIL} />

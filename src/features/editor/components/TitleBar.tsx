@@ -31,7 +31,7 @@ export function TitleBar({ session, note, children }: TitleBarProps): ReactNode 
             <Block flex={1} flexDirection="row" alignItems="center">
                 <BackButton />
                 <Tappable
-                    label={t('editor.renameNote')}
+                    label={t('editor.renameTitled', { title: note.title })}
                     flex={1}
                     justifyContent="center"
                     onPress={() => askForTitle(note)}

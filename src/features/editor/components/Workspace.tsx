@@ -15,6 +15,8 @@ import { PageCounter } from './PageCounter';
 import { PageStrip } from './PageStrip';
 import { Troubles } from './Troubles';
 
+/** In a short window the strip gives way, since the counter is what closes it. */
+const PAGE_COUNTER_ROOM = 62;
 const NO_INSETS = { top: 0, left: 0, right: 0, bottom: 0 };
 
 /** Keeps the page clear of the system's edges, whose gestures would take a stroke. */
@@ -43,7 +45,12 @@ export function Workspace({ session, note }: { session: Session; note: NoteFacts
     return (
         <Bounds>
             <EditorBars session={session} note={note} composeBar={bar} addPhoto={addPhoto} />
-            <Block flex={1} overflow="hidden" backgroundColor="recessed">
+            <Block
+                flex={1}
+                minHeight={PAGE_COUNTER_ROOM}
+                overflow="hidden"
+                backgroundColor="recessed"
+            >
                 <PageCanvas session={session} />
                 <Block style={StyleSheet.absoluteFill} pointerEvents="box-none">
                     {overlay}

@@ -17,6 +17,7 @@ export function useTools(
     const { document, engine, pickTool } = session;
     const tool = useStore(session.state, (state) => state.tool);
     const ruler = useStore(session.state, (state) => state.ruler);
+    const turn = useStore(session.state, (state) => state.turn);
     const pen = penChoice.useValue();
     const highlighter = highlighterChoice.useValue();
     const palette = PAGE_PALETTES[useThemeName()];
@@ -29,6 +30,7 @@ export function useTools(
         view: engine,
         tool: composeTool,
         colourToken: pen.colourToken,
+        turn,
         pickTool,
     });
     const pageTool = playback ?? (tool === 'eraser' ? eraser : compose.pageTool);

@@ -7,6 +7,7 @@ import { snapToPrint } from '@/features/pdf';
 import { reportActivity } from '@/features/study';
 import { rememberStylus } from '@/features/stylus';
 import type { NoteDocument } from '@/page/model/NoteDocument';
+import type { Page } from '@/page/model/page';
 import type { Look } from '@/page/paint/survey';
 import type { Failure } from '@/page/paint/Tile';
 import type { StageEvent, StageSetup } from '@/page/stage/messages';
@@ -26,6 +27,8 @@ export interface SessionState {
     /** The stylus is asking for the eraser, whatever the tool. */
     readonly eraserHeld: boolean;
     readonly showsStrip: boolean;
+    /** A new value each time that the student turns to a page by adding it or from the strip. */
+    readonly turn: { readonly page: Page } | null;
     /** Why a page can't be shown in full, by page id. */
     readonly problems: Readonly<Record<string, string | undefined>>;
 }
@@ -58,6 +61,7 @@ export class Session {
         ruler: false,
         eraserHeld: false,
         showsStrip: false,
+        turn: null,
         problems: {},
     }));
     private viewTimer: ReturnType<typeof setTimeout> | undefined;
@@ -98,6 +102,11 @@ export class Session {
         closePlayback();
         this.state.setState({ tool });
     };
+
+    turnTo(page: Page): void {
+        this.engine.showPage(page.id);
+        this.state.setState({ turn: { page } });
+    }
 
     equip(setup: StageSetup, tool: PageTool | null, eraser: PageTool): void {
         this.engine.contacts.equip(tool, eraser);

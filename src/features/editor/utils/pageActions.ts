@@ -5,14 +5,11 @@ import { paperFormat, type Page, type PageFormat } from '@/page/model/page';
 import { deletePage, insertPages } from '@/page/model/pageEdits';
 import type { Session } from './Session';
 
-export function insertAndShow(
-    { document, engine }: Session,
-    at: number,
-    formats: readonly PageFormat[],
-): void {
+export function insertAndShow(session: Session, at: number, formats: readonly PageFormat[]): void {
     if (formats.length === 0) return;
+    const { document } = session;
     document.commit(insertPages(document.pages, at, formats));
-    engine.showPage(document.pages[at]!.id);
+    session.turnTo(document.pages[at]!);
 }
 
 /** The new page has the paper of its neighbour. */
@@ -31,7 +28,7 @@ export async function removePage({ document }: Session, { id }: Page): Promise<v
 
 /** Brings into view a page that undo or redo changed out of sight. */
 export function showChange({ document, engine }: Session, edit: Edit | undefined): void {
-    const change = edit?.find(({ kind }) => kind !== 'page');
+    const change = edit?.find(({ kind, before }) => kind !== 'page' || !before);
     const page = change && document.page(pageIdOf(change));
     if (page && !engine.isInView(page.id)) engine.showPage(page.id);
 }

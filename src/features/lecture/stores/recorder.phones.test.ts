@@ -212,8 +212,7 @@ it('saves a recording that the system ends', async () => {
 it('stops when its note is deleted', async () => {
     await recordFor(2);
     await write((sql) => sql.run('DELETE FROM notebooks'));
-    await pass(1);
-    await sweepMedia();
+    await pass(1).then(finishRecording);
     expect([phase(), sound.recorder.released, await savedSeconds()]).toEqual([undefined, true, []]);
 });
 

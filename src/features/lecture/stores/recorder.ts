@@ -2,6 +2,7 @@ import { create } from 'zustand';
 import { newId } from '@/page/model/ids';
 import type { AudioMark } from '@/page/model/stroke';
 import { microphone, type Capture } from '@/services/audio';
+import { sweepMedia } from '@/services/database/mediaSweep';
 import {
     addRecording,
     findRecording,
@@ -100,8 +101,10 @@ async function watch(take: Take): Promise<unknown> {
     }
 
     const limit = await limitReached(useRecorder.getState().recordedMs);
-    const noteIsGone = !(await findRecording(recording.id));
-    return (limit || noteIsGone) && finish(take, limit);
+    if (await findRecording(recording.id)) return limit && finish(take, limit);
+    // Its note has been deleted.
+    await finish(take, null);
+    return sweepMedia().catch(console.warn);
 }
 
 async function endedByItself(take: Take, hasFailed = false): Promise<unknown> {
