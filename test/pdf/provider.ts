@@ -12,5 +12,9 @@ export function providedDocument(bytes) {
         bytesRead += piece.length;
         writeFileSync(path, piece);
     };
+    BlobUtil.fs.cp = async (source, path) => {
+        if (source !== uri) throw new Error(`Source file at path ${source} does not exist`);
+        writeFileSync(path, bytes);
+    };
     return { name: 'Atlas.pdf', size: bytes.length, uri, bytesRead: () => bytesRead };
 }

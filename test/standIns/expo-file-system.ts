@@ -28,7 +28,8 @@ class Entry {
     constructor(base, ...names) {
         if (/[ [\]^|{}]/.test(base.path ? '' : base))
             throw new Error(`Illegal character in ${base}`);
-        this.path = path.join(base.path ?? fileURLToPath(base), ...names);
+        this.isStreamed = !base.path && base.startsWith('content:');
+        if (!this.isStreamed) this.path = path.join(base.path ?? fileURLToPath(base), ...names);
     }
     get name() {
         return path.basename(this.path);
@@ -80,6 +81,8 @@ export class File extends Entry {
     }
     async copy(to, { overwrite = false } = {}) {
         storage.onChange('copy', to.path);
+        // Android copies as many bytes as the descriptor's size, which for a provider's pipe is 0.
+        if (this.isStreamed) return fs.writeFileSync(to.path, '');
         fs.copyFileSync(this.path, to.path, overwrite ? 0 : fs.constants.COPYFILE_EXCL);
     }
     async move(to, { overwrite = false } = {}) {

@@ -35,6 +35,9 @@ function bytesOf(file: File, start: number, length: number): Bytes {
 /** A file:// address is the app's own copy. Android's content:// is the user's original. */
 const isOwnCopy = (uri: string): boolean => uri.startsWith('file:');
 
+/** blob-util doesn't decode an address. */
+const placeOf = (file: File): string => decodeURIComponent(file.uri.slice('file://'.length));
+
 /**
  * expo-file-system's copy can't be followed or stopped, and its handles would wait on the JS
  * thread for a provider that is still downloading. blob-util cuts a piece on a native thread.
@@ -42,10 +45,9 @@ const isOwnCopy = (uri: string): boolean => uri.startsWith('file:');
 async function copyFromProvider(uri: string, to: StoredPath, onCopied: OnCopied): Promise<void> {
     const piecePath = childPath(TEMP_FOLDER, newId());
     const piece = destination(piecePath);
-    const piecePlace = decodeURIComponent(piece.uri.slice('file://'.length));
     const read = async (start: number, length: number): Promise<Bytes> => {
         // At a start of 0 blob-util first looks the file up by a path, which a document may lack.
-        await BlobUtil.fs.slice(uri, piecePlace, start || Number.MIN_VALUE, start + length);
+        await BlobUtil.fs.slice(uri, placeOf(piece), start || Number.MIN_VALUE, start + length);
         return piece.bytes();
     };
     try {
@@ -98,7 +100,8 @@ export const disk: Disk = {
     async takeIn(uri, to, onCopied) {
         if (isOwnCopy(uri)) await new File(uri).move(destination(to), { overwrite: true });
         else if (onCopied) await copyFromProvider(uri, to, onCopied);
-        else await new File(uri).copy(destination(to), { overwrite: true });
+        // expo-file-system's copy makes an empty file of a document that its provider streams.
+        else await BlobUtil.fs.cp(uri, placeOf(destination(to)));
     },
 
     releasePicked(uri) {

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { unzipSync } from 'fflate';
 import { zipFolder } from '@/services/zip';
+import { providedDocument } from '@test/pdf/provider';
 import { chooseDocument } from '@test/standIns/expo-document-picker';
 import { storage } from '@test/standIns/expo-file-system';
 import {
@@ -56,6 +57,12 @@ test("the picker's copy is moved in, and a cancelled picker gives null", async (
     await takeIn(uri, mediaPath('pdfs/a.pdf'));
     expect(await readFile(mediaPath('pdfs/a.pdf'))).toEqual(DIGITS);
     expect(existsSync(fileURLToPath(uri))).toBe(false);
+});
+
+test('a document that an Android provider streams is taken in whole', async () => {
+    const copy = childPath(newTempFolder(), 'backup');
+    await takeIn(providedDocument(DIGITS).uri, copy);
+    expect(await readFile(copy)).toEqual(DIGITS);
 });
 
 test('launch clears the temporary folders only', async () => {
