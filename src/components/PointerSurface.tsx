@@ -32,7 +32,7 @@ function everyPointer(onSamples: PointerSurfaceProps['onSamples']): Simultaneous
         });
 
     const hover = Gesture.Hover()
-        // On Android a hover outlives the contact, and while it lasts no other view gets a touch.
+        // On Android a hover would outlive the contact, and report later touches as hovering.
         .onTouchesDown((_, gesture) => {
             'worklet';
             gesture.fail();
