@@ -66,7 +66,8 @@ class AudioRecorder extends Emitter {
         this.options = options;
         const folder = options.directory === 'document' ? 'Documents' : 'Caches';
         const name = `recording-${randomUUID()}${options.extension}`;
-        this.file = path.join(storage.root, folder, 'ExpoAudio', name);
+        const subfolder = Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio';
+        this.file = path.join(storage.root, folder, subfolder, name);
         fs.mkdirSync(path.dirname(this.file), { recursive: true });
         fs.writeFileSync(this.file, '');
         sound.recorder = this;
