@@ -51,6 +51,11 @@ const { baseline } = PRINTED_LINE;
 const WORD = [182, baseline - 13, 226, baseline + 1];
 const SPACE = [231, baseline - 7];
 
+async function isEngineRunning(page) {
+    const names = page.workers().map((worker) => worker.evaluate(() => self.name));
+    return (await Promise.all(names)).some((name) => name.includes('pdfium'));
+}
+
 test('check 3: a 14-page PDF gives a free user 10 writable pages', async ({ page }) => {
     const slides = { name: 'Cell biology.pdf', buffer: await numberedPdf(14) };
     const glass = await Glass.of(page);
@@ -62,7 +67,7 @@ test('check 3: a 14-page PDF gives a free user 10 writable pages', async ({ page
     await enter(page, 'Biology');
 
     await test.step('the engine has not been loaded, and a refusal or a cancel leaves nothing', async () => {
-        expect(page.workers(), 'only the database has a worker').toHaveLength(1);
+        expect(await isEngineRunning(page)).toBe(false);
         await choosePdf(page, { name: 'Torn.pdf', buffer: slides.buffer.subarray(0, 900) });
         await expect(page.getByRole('alert')).toContainText(
             "This PDF can't be openedThe file is damaged",
@@ -71,6 +76,7 @@ test('check 3: a 14-page PDF gives a free user 10 writable pages', async ({ page
         await choosePdf(page, slides);
         await expect(page.getByRole('img', { name: 'Page 1 of the PDF' })).toBeVisible();
         await expect(page.getByText('14 pages')).toBeVisible();
+        expect(await isEngineRunning(page)).toBe(true);
         await expect(button(page, 'Import')).toBeHidden();
         await press(page, 'Close');
         await expect.poll(() => storedPdfFiles(page)).toBe(0);
