@@ -6,6 +6,7 @@ import { foldText } from './fold';
 import { nameSchema, TITLE_LIMIT } from './names';
 import { pageRow } from './pageRows';
 import type { Place } from './place';
+import { currentPlace } from './sections';
 import { insertRows, type Sql, type SqlValue } from './sql';
 
 export interface Note extends Place {
@@ -64,7 +65,8 @@ export async function readNote(id: string): Promise<Note | null> {
 
 /** Adds a note and its pages within the caller's transaction. */
 export async function insertNote(sql: Sql, note: NewNote): Promise<string> {
-    const { place, title, formats, sourcePdfId = null } = note;
+    const { title, formats, sourcePdfId = null } = note;
+    const place = await currentPlace(sql, note.place);
     const id = newId();
     const now = Date.now();
     await insertRows(sql, 'notes', [
@@ -109,7 +111,14 @@ export async function renameNote(id: string, typedTitle: string): Promise<void> 
 }
 
 export function moveNote(id: string, place: Place): Promise<void> {
-    return setColumns(id, { notebook_id: place.notebookId, section_id: place.sectionId });
+    return write(async (sql) => {
+        const { notebookId, sectionId } = await currentPlace(sql, place);
+        await sql.run('UPDATE notes SET notebook_id = ?, section_id = ? WHERE id = ?', [
+            notebookId,
+            sectionId,
+            id,
+        ]);
+    });
 }
 
 export function setNoteFavourite(id: string, favourite: boolean): Promise<void> {

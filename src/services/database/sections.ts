@@ -28,6 +28,12 @@ export async function readSection(id: string): Promise<Section | null> {
     return (await read((sql) => selectSection(sql, id))) ?? null;
 }
 
+/** A place as it is now. A screen's copy of it may be from before its section moved. */
+export async function currentPlace(sql: Sql, { notebookId, sectionId }: Place): Promise<Place> {
+    const section = sectionId ? await selectSection(sql, sectionId) : undefined;
+    return { notebookId: section?.notebookId ?? notebookId, sectionId };
+}
+
 /** The depth and sort index of a section that is added at the end of `place`. */
 export async function nextSlot(
     sql: Sql,
@@ -58,7 +64,9 @@ export async function insertSection(sql: Sql, place: Place, name: string): Promi
 }
 
 export function createSection(place: Place, name: string): Promise<string> {
-    return write((sql) => insertSection(sql, place, v.parse(nameSchema(NAME_LIMIT), name)));
+    return write(async (sql) =>
+        insertSection(sql, await currentPlace(sql, place), v.parse(nameSchema(NAME_LIMIT), name)),
+    );
 }
 
 export function renameSection(id: string, typedName: string): Promise<void> {

@@ -85,6 +85,29 @@ test('a notebook can be reordered, or become a section of another', async () => 
     expect(await sketch()).toEqual(['Art 0', 'Physics 2', '-Waves 2', '--Optics 2', '---Lenses 1']);
 });
 
+test('what is put in a section that has just moved goes to its new notebook', async () => {
+    const [from, to, art] = [await notebook('From'), await notebook('To'), await notebook('Art')];
+    const asShown = await section(from, 'Moved');
+    await moveSection(asShown.sectionId, to);
+
+    await note(asShown, 'New');
+    await section(asShown, 'New');
+    await moveNote(await note(from, 'Old'), asShown);
+    await moveSection((await section(from, 'Old')).sectionId, asShown);
+    await note(await section(art, 'Oils'), 'Nested');
+    await nestNotebook(art.notebookId, asShown);
+    await deleteItem({ kind: 'notebook', id: from.notebookId });
+
+    expect(await sketch()).toEqual([
+        'To 3',
+        '-Moved 3',
+        '--New 0',
+        '--Old 0',
+        '--Art 1',
+        '---Oils 1',
+    ]);
+});
+
 test('a failure at any statement of a move leaves the tree as it was', async () => {
     const [from, to] = [await notebook('From'), await notebook('To')];
     await note(await section(await section(from, 'Upper'), 'Lower'), 'Note');

@@ -1,12 +1,19 @@
 import { write } from './connection';
 import type { ItemRef, Place } from './place';
-import { insertSection, nextSlot, SECTION_AND_BELOW, selectSection } from './sections';
+import {
+    currentPlace,
+    insertSection,
+    nextSlot,
+    SECTION_AND_BELOW,
+    selectSection,
+} from './sections';
 import type { Sql } from './sql';
 
 export class MoveIntoItselfError extends Error {}
 
-export function moveSection(id: string, target: Place): Promise<void> {
+export function moveSection(id: string, place: Place): Promise<void> {
     return write(async (sql) => {
+        const target = await currentPlace(sql, place);
         const inside = await sql.first(`SELECT 1 WHERE ? IN ${SECTION_AND_BELOW}`, [
             target.sectionId,
             id,
@@ -33,8 +40,9 @@ export function moveSection(id: string, target: Place): Promise<void> {
 }
 
 /** Turns a notebook into a section of another, with all that it holds. */
-export function nestNotebook(id: string, target: Place): Promise<void> {
+export function nestNotebook(id: string, place: Place): Promise<void> {
     return write(async (sql) => {
+        const target = await currentPlace(sql, place);
         if (target.notebookId === id) throw new MoveIntoItselfError();
         const notebook = await sql.first<{ name: string }>(
             'SELECT name FROM notebooks WHERE id = ?',
