@@ -25,6 +25,19 @@ test.each([
     ['Newton’s', "newton's"],
     ['שָׁלוֹם', 'שלום'],
     ['الْعَرَبِيَّة', 'العربية'],
+    // LaTeX sets an accent as a character of its own, and the PDF's text keeps it so.
+    ['Schr¨odinger', 'Schrödinger'],
+    ['Poincar´e', 'poincare'],
+    ['l’Hˆopital', "l'hôpital"],
+    ['Amp`ere', 'ampère'],
+    ['Erd˝os', 'erdos'],
+    // The same words from an Arabic keyboard and a Persian one.
+    ['\u0641\u064a\u0632\u064a\u0643', '\u0641\u06cc\u0632\u06cc\u06a9'],
+    ['\u0641\u0649', '\u061c\u0641\u064a'],
+    ['תנ״ך', 'תנ"ך'],
+    ['Oʻzbek', "o'zbek"],
+    ['f′(x)', 'f’(x)'],
+    ['«Онегин»', '"онегин"'],
     ['ｶﾞｸｾｲ', 'ガクセイ'],
     ['한국어'.normalize('NFD'), '한국'],
 ])('%s is found by %s', (text, query) => {

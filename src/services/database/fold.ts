@@ -1,9 +1,12 @@
 // SQLite folds only ASCII, so searchable text is stored a second time in folded form.
 
-const PLAIN_ASCII = /^[ -~]*$/;
+const PLAIN_ASCII = /^[ -_a-~]*$/;
 
 /** Soft hyphens, joiners, direction marks and variation selectors, which pasted text brings. */
-const UNSEEN = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufe00-\ufe0f\ufeff]/g;
+const UNSEEN = /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufe00-\ufe0f\ufeff]/g;
+
+/** Accents as characters of their own, which LaTeX puts in a PDF's text: "Schr¨odinger". */
+const LOOSE_ACCENTS = /[`¨¯´¸ˆˇ˘-˝]/g;
 
 // Only marks that writers may leave out. In Indic scripts, Thai and kana, marks are letters.
 const OPTIONAL_MARKS = new RegExp(
@@ -18,7 +21,7 @@ const OPTIONAL_MARKS = new RegExp(
     'g',
 );
 
-/** Letters that Unicode doesn't take apart, and punctuation that keyboards restyle. */
+/** Letters that Unicode doesn't take apart, and characters that differ between keyboards. */
 const PLAIN_FORMS: Readonly<Record<string, string>> = {
     æ: 'ae',
     œ: 'oe',
@@ -30,9 +33,20 @@ const PLAIN_FORMS: Readonly<Record<string, string>> = {
     ø: 'o',
     ŧ: 't',
     ٱ: 'ا',
+    '\u0649': '\u064a',
+    '\u06cc': '\u064a',
+    '\u06a9': '\u0643',
+    '\u05f3': "'",
+    '\u05f4': '"',
+    '\u05be': '-',
+    '‚': "'",
     '‘': "'",
     '’': "'",
     ʼ: "'",
+    ʻ: "'",
+    '′': "'",
+    '«': '"',
+    '»': '"',
     '“': '"',
     '”': '"',
     '„': '"',
@@ -61,6 +75,10 @@ export function foldCase(text: string): string {
 /** Text without case or accents, as Search compares it. */
 export function foldText(text: string): string {
     if (PLAIN_ASCII.test(text)) return text.toLowerCase();
-    const unmarked = text.normalize('NFKD').replace(OPTIONAL_MARKS, '');
+    const unmarked = text
+        .normalize('NFD')
+        .replace(LOOSE_ACCENTS, '')
+        .normalize('NFKD')
+        .replace(OPTIONAL_MARKS, '');
     return foldCase(unmarked).replace(HAS_PLAIN_FORM, (character) => PLAIN_FORMS[character]!);
 }

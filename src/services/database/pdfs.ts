@@ -48,7 +48,8 @@ export async function pagesWithoutText(): Promise<
         sql.all<{ pdfId: string; filePath: string; pages: string }>(
             `SELECT pdf_id AS pdfId, file_path AS filePath, group_concat(DISTINCT pdf_page) AS pages
              FROM pages JOIN imported_pdfs ON imported_pdfs.id = pdf_id
-             WHERE NOT EXISTS (SELECT 1 FROM pdf_texts
+             WHERE typeof(pdf_page) = 'integer'
+               AND NOT EXISTS (SELECT 1 FROM pdf_texts
                                WHERE pdf_id = pages.pdf_id AND pdf_page = pages.pdf_page)
              GROUP BY pdf_id ORDER BY imported_pdfs.rowid DESC`,
         ),

@@ -1,6 +1,7 @@
 import { change, unstudiedLibrary } from '@test/study/library';
 import { write } from './connection';
 import { foldText } from './fold';
+import { pagesWithoutText } from './pdfs';
 import { HITS_PER_GROUP, searchLibrary, searchWords } from './search';
 import { deleteTag, listTags, renameTag, tagIdsOf, tagNote, untagNote } from './tags';
 
@@ -81,6 +82,19 @@ describe('search', () => {
         expect(await found('', [exam])).toEqual({ tags: ['note1', 'note2'] });
         expect(await found('note', [exam, hard])).toEqual({ titles: ['note2'] });
         expect(await found('subject', [exam])).toEqual({});
+    });
+
+    test('D3: a damaged row costs no other its place', async () => {
+        await change(`
+            UPDATE text_lines SET text = CAST(text AS BLOB);
+            INSERT INTO imported_pdfs VALUES ('lost', 'a', 9, 'a'), ('pdf', 'b', 9, 'b');
+            UPDATE pages SET pdf_id = 'lost' WHERE id = 'page0';
+            UPDATE pages SET pdf_id = 'pdf', pdf_page = 'two' WHERE id = 'page1';
+            UPDATE pages SET pdf_id = 'pdf', pdf_page = 3 WHERE id = 'page2'`);
+        expect(await pagesWithoutText()).toEqual([
+            { pdfId: 'pdf', filePath: 'b', pageNumbers: [3] },
+        ]);
+        expect((await searchLibrary(['mito'], []))[0].hits[0].text).toBe('mitochondria');
     });
 
     test('says when a group has more than it gives', async () => {

@@ -51,8 +51,10 @@ const GROUP_QUERIES: Readonly<
         SELECT ${NOTE}, NULL AS text, ${NO_PAGE} FROM notes ${TO_NOTEBOOK}
         WHERE ${matches('notes')} AND ${tagged} ORDER BY notes.updated_at DESC`,
     // Beside min(), SQLite gives the rest of that row: each page's first match.
+    // A damaged row's text may be a blob.
     text: (matches, tagged) => `
-        SELECT ${NOTE}, text, page_id AS pageId, page_index + 1 AS pageNumber FROM (
+        SELECT ${NOTE}, CAST(text AS TEXT) AS text, page_id AS pageId, page_index + 1 AS pageNumber
+        FROM (
             SELECT page_id, text, min(place) FROM (
                 SELECT page_id, text, line_order AS place FROM text_lines
                 WHERE ${matches('text_lines')}

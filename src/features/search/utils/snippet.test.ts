@@ -28,3 +28,9 @@ test('never cuts an emoji in half', () => {
     const emoji = '😀'.repeat(200);
     expect(shown(`${emoji}.x.${emoji}`, 'x').isWellFormed()).toBe(true);
 });
+
+test('marks the word itself after any length of typeset maths', () => {
+    for (let length = 1; length < 40; length++) {
+        expect(snippetOf(`${'𝑥'.repeat(length)} is the root`, ['root']).match).toBe('root');
+    }
+});

@@ -9,8 +9,9 @@ export interface Snippet {
     readonly after: string;
 }
 
-function isSecondHalf(text: string, index: number): boolean {
-    return /[\udc00-\udfff]/.test(text.charAt(index));
+/** Where the character at `index` starts, since half of one doesn't fold as the whole does. */
+function characterStart(text: string, index: number): number {
+    return index > 0 && /[\udc00-\udfff]/.test(text.charAt(index)) ? index - 1 : index;
 }
 
 /** The length of the longest start of `text` that folds to at most `foldedLength`. */
@@ -19,11 +20,12 @@ function unfoldedLength(text: string, foldedLength: number): number {
     let room = foldedLength;
     for (let tooLong = text.length + 1; tooLong - fits > 1;) {
         const middle = (fits + tooLong) >> 1;
-        const { length } = foldText(text.slice(fits, middle));
+        const piece = text.slice(characterStart(text, fits), characterStart(text, middle));
+        const { length } = foldText(piece);
         if (length > room) tooLong = middle;
         else [fits, room] = [middle, room - length];
     }
-    return isSecondHalf(text, fits) ? fits - 1 : fits;
+    return characterStart(text, fits);
 }
 
 /** The part of `original` around the first of the folded `words` in it, on one line. */
