@@ -1,11 +1,20 @@
 /** At four bytes each, with a number and an extension, this is within every system's 255. */
 const LONGEST_NAME = 60;
 const UNSAFE = /[^\p{L}\p{N}\p{M}()&+,'_-]+|[\uFE00-\uFE0F\u20E3]/gu;
+/** Soft hyphens and joiners, which stand inside a word. */
+const UNSEEN = /[\u00AD\u200D]/g;
 const WINDOWS_DEVICE = /^(con|prn|aux|nul|com\d|lpt\d)$/i;
 
 /** A title as a name that any file system and ZIP tool takes: no slashes, dots or emoji. */
 export function safeName(title: string, fallback: string): string {
-    const words = title.normalize('NFC').replace(UNSAFE, ' ').replace(/ +/g, ' ').trim();
+    const words = title
+        .replace(UNSEEN, '')
+        .normalize('NFC')
+        .replace(/[‘’]/g, "'")
+        .replace(/[‐-—]/g, '-')
+        .replace(UNSAFE, ' ')
+        .replace(/ +/g, ' ')
+        .trim();
     const name = Array.from(words).slice(0, LONGEST_NAME).join('').trim() || fallback;
     return WINDOWS_DEVICE.test(name) ? `${name}_` : name;
 }
