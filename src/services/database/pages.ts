@@ -167,10 +167,12 @@ export function saveEdit(noteId: string, edit: Edit): Promise<void> {
         for (const kind of kinds) await upsertRows(sql, TABLES[kind], rows[kind]);
         for (const kind of [...kinds].reverse()) await deleteRows(sql, TABLES[kind], gone[kind]);
         if (rows.page.length + gone.page.length > 0) await followFirstPaper(sql, noteId);
+        // By the clock, since a page that Undo brings back is a new row, with no count to go on from.
         for (const ids of batches([...new Set(edit.map(pageIdOf))])) {
             await sql.run(
-                `UPDATE pages SET revision = revision + 1 WHERE id IN (${placeholders(ids.length)})`,
-                ids,
+                `UPDATE pages SET revision = max(revision + 1, ?)
+                 WHERE id IN (${placeholders(ids.length)})`,
+                [Date.now(), ...ids],
             );
         }
     });

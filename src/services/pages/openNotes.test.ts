@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { AppState } from 'react-native';
 import { disk, freshLibrary } from '@test/database';
 import { strokeThrough } from '@test/stylus/sheet';
 import { added, removed } from '@/page/model/edit';
@@ -7,8 +8,9 @@ import { deletePage, insertPages, movePage } from '@/page/model/pageEdits';
 import { read, write } from '../database/connection';
 import { createNotebook } from '../database/notebooks';
 import { createNote } from '../database/notes';
-import { listPages, readContent } from '../database/pages';
+import { listPages, readContent, readPageState } from '../database/pages';
 import { openNote, saveOpenNotes, useNoteTroubles } from './openNotes';
+import { saveOnLeaving } from './saveOnLeaving';
 
 async function newNote() {
     await freshLibrary();
@@ -140,6 +142,45 @@ test('D3: a damaged row costs only itself, is reported, and is never overwritten
     const rows = await read((sql) => sql.all('SELECT hex(points) AS hex FROM strokes'));
     expect(rows).toHaveLength(3);
     expect(rows).toContainEqual({ hex: '80' });
+
+    // As a restore would.
+    await write((sql) => sql.run('DELETE FROM strokes WHERE id = ?', [bad.after.id]));
+    const mended = await openNote(noteId);
+    await mended.document.load(pages[0].id);
+    expect(useNoteTroubles.getState().damaged).toEqual([]);
+    await mended.close();
+});
+
+test('a page that Undo brings back has no revision that an older preview has', async () => {
+    const { document, close } = await newNote();
+    jest.useFakeTimers();
+    document.commit(insertPages(document.pages, 1, [paperFormat('grid')]));
+    const page = document.pages[1];
+    const revisionOnceSaved = async () => {
+        await jest.advanceTimersByTimeAsync(1000);
+        return (await readPageState(page.id))?.revision;
+    };
+    const blank = await revisionOnceSaved();
+    document.commit([scribble(page)]);
+    const written = await revisionOnceSaved();
+    document.commit(deletePage(document.pages, page, document.contentOf(page.id)));
+    expect(await revisionOnceSaved()).toBeUndefined();
+    document.undo();
+
+    expect(written).toBeGreaterThan(blank);
+    expect(await revisionOnceSaved()).toBeGreaterThan(written);
+    await close();
+});
+
+test('ink is saved as the app goes to the background, with no wait for a timer', async () => {
+    const { document, close } = await newNote();
+    await saveOnLeaving();
+    jest.useFakeTimers();
+    document.commit([scribble(document.pages[0])]);
+    AppState.addEventListener.mock.lastCall[1]('background');
+    await jest.advanceTimersByTimeAsync(0);
+    expect(await read((sql) => sql.all('SELECT 1 FROM strokes'))).toHaveLength(1);
+    await close();
 });
 
 test('D5: it saves 1 s after the last change, every 2 s in steady writing, and only what changed', async () => {

@@ -57,9 +57,11 @@ function holdOpen(note: Held): OpenNote['close'] {
 }
 
 export async function openNote(noteId: string): Promise<OpenNote> {
-    const pages = salvaged(noteId, await readPages(noteId));
+    const { value: pages, damaged } = await readPages(noteId);
     if (pages.length === 0) throw new Error('The note has no readable page');
     if (!held.has(noteId)) {
+        // Afresh, since a restore may have mended the note.
+        flag('damaged', noteId, damaged > 0);
         const autosave = new Autosave(
             (edit) => saveEdit(noteId, edit),
             (saved) => {
