@@ -1,11 +1,13 @@
-import { readdirSync } from 'node:fs';
+import { readdirSync, statSync } from 'node:fs';
 import * as v from 'valibot';
+import { saveLastView } from '@/services/database/notes';
 import { defineSetting } from '@/services/database/settings';
 import { cachePath, fileSize, mediaPath, readFile, removePath, writeFile } from '@/services/files';
 import { backUp, leftovers, newJob, restore } from '@test/backups';
 import { disk } from '@test/database';
 import { addFullNotebook, freshDevice, libraryState, query } from '@test/sampleLibrary';
 import { storage } from '@test/standIns/expo-file-system';
+import { shared } from '@test/standIns/expo-sharing';
 import { lastBackupAt } from '../stores/lastBackup';
 import { createBackup } from './createBackup';
 import { CancelledError } from './Job';
@@ -39,6 +41,14 @@ describe('a full backup', () => {
         expect(await leftovers()).toEqual([]);
     });
 
+    test('stays for its receiver when it has left no room to note its date', async () => {
+        disk.onStatement = (statement) => {
+            if (statement.includes('INTO settings')) throw new Error('The disk is full');
+        };
+        const { bytes } = await createBackup(null, newJob());
+        expect(statSync(shared.at(-1).path).size).toBe(bytes);
+    });
+
     test('neither grants nor removes Pro', async () => {
         const free = await backUp();
         await isPro.set(true);
@@ -58,7 +68,8 @@ describe('a full backup', () => {
         await addFullNotebook('Later');
         await query('UPDATE pages SET revision = 7');
         await writeFile(mediaPath(files.pdf), Uint8Array.of(0));
-        await writeFile(cachePath('previews/a.jpg'), Uint8Array.of(0));
+        const cachedPage = cachePath(`${files.pdf}/1.jpg`);
+        await writeFile(cachedPage, Uint8Array.of(0));
 
         await restore(backup);
 
@@ -69,7 +80,7 @@ describe('a full backup', () => {
             Buffer.from(await readFile(mediaPath(rows.imported_pdfs[0].file_path))).toString(),
         ).toBe('The pdf of Biology');
         expect(rows.pages.map((page) => page.revision)).toEqual([8]);
-        expect(await fileSize(cachePath('previews/a.jpg'))).toBeNull();
+        expect(await fileSize(cachedPage)).toBeNull();
     });
 
     test('carries damaged rows as they are, and counts a missing file', async () => {
@@ -157,6 +168,50 @@ describe('merging', () => {
             expect(copy[kind]).not.toBe(path);
             expect(merged.media[copy[kind]]).toBe(before.media[path]);
         }
+    });
+
+    test('reopens a copy where its original was left', async () => {
+        const { note, page } = await addFullNotebook('Biology');
+        await addFullNotebook('Physics');
+        await query("UPDATE notes SET last_view = '{damaged'");
+        await saveLastView(note, { pageId: page, y: 300 });
+
+        await restore(await backUp(), { mode: 'merge' });
+
+        const left = await query(`
+            SELECT last_view, pages.id FROM notes JOIN pages ON note_id = notes.id
+            WHERE json_valid(last_view)`);
+        expect(left).toHaveLength(2);
+        for (const { last_view, id } of left) {
+            expect(JSON.parse(last_view)).toEqual({ pageId: id, y: 300 });
+        }
+    });
+
+    test("gives a row that comes without its file no hold on the library's", async () => {
+        const { files } = await addFullNotebook('Biology');
+        await removePath(mediaPath(files.audio));
+        const backup = await backUp();
+        await writeFile(mediaPath(files.audio), Uint8Array.of(1));
+        const owners = () => query('SELECT 1 FROM recordings WHERE file_path = ?', [files.audio]);
+
+        await restore(backup, { mode: 'merge' });
+        expect(await owners()).toHaveLength(1);
+
+        // With no other owner left, the device's file is better than none.
+        await restore(backup);
+        expect([(await owners()).length, await fileSize(mediaPath(files.audio))]).toEqual([1, 1]);
+    });
+
+    test('gives a new id to a section that has the id of a notebook', async () => {
+        await addFullNotebook('Biology');
+        await query("INSERT INTO sections SELECT 'twin', id, NULL, 'A', 'a', 1, 1 FROM notebooks");
+        const backup = await backUp();
+        await freshDevice();
+        await query("INSERT INTO notebooks VALUES ('twin', 'B', 'b', 'clay', 0, 0, 0, 0)");
+
+        await restore(backup, { mode: 'merge' });
+
+        expect(await query("SELECT 1 FROM sections WHERE id <> 'twin'")).toHaveLength(3);
     });
 
     test('keeps names distinct and within their limit, joins tags and leaves settings', async () => {

@@ -64,10 +64,12 @@ export async function createBackup(selection: Selection, job: Job): Promise<Crea
     try {
         const missingFiles = await withMediaHeld(() => writeBackup(selection, backup, job));
         job.advance(1);
+        const bytes = (await fileSize(backup))!;
         await shareFile(backup, 'application/octet-stream');
-        // A backup of some notebooks says nothing of how safe the others are.
-        if (selection === null) await lastBackupAt.set(now);
-        return { name, bytes: (await fileSize(backup))!, missingFiles };
+        // A backup of some notebooks says nothing of how safe the others are. The receiver may
+        // still be reading, so a date that can't be stored must not take the file away.
+        if (selection === null) await lastBackupAt.set(now).catch(() => undefined);
+        return { name, bytes, missingFiles };
     } catch (error) {
         await removePath(OUTBOX);
         throw error;

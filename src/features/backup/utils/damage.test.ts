@@ -145,6 +145,9 @@ describe('a sound seal is no reason to trust', () => {
     test.each([
         "UPDATE strokes SET page_id = 'nowhere'",
         'UPDATE sections SET parent_section_id = id',
+        'UPDATE sections SET depth = 1',
+        'UPDATE sections SET depth = depth + 1',
+        'INSERT INTO sections SELECT id, id, NULL, name, folded, 1, 0 FROM notebooks',
         "UPDATE notebooks SET name = x'00'",
         'UPDATE notes SET updated_at = 1e300',
         "UPDATE notes SET updated_at = 'today'",

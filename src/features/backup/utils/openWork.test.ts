@@ -1,13 +1,14 @@
-import { startRecording, useRecorder } from '@/features/lecture/stores/recorder';
+import { finishRecording, startRecording, useRecorder } from '@/features/lecture/stores/recorder';
 import { added } from '@/page/model/edit';
 import { listRecordings } from '@/services/database/recordings';
-import { mediaPath, readFile } from '@/services/files';
+import { cachePath, fileSize, mediaPath, readFile, writeFile } from '@/services/files';
 import { openNote } from '@/services/pages';
 import { backUp, restore } from '@test/backups';
 import { fakeClock } from '@test/clock';
 import { disk } from '@test/database';
 import { readMp4 } from '@test/lecture/readMp4';
 import { addFullNotebook, freshDevice, libraryState, query } from '@test/sampleLibrary';
+import { storage } from '@test/standIns/expo-file-system';
 import { shared } from '@test/standIns/expo-sharing';
 import { strokeThrough } from '@test/stylus/sheet';
 
@@ -59,6 +60,28 @@ test('a backup holds unsaved ink and the running recording', async () => {
     await restore(backup);
 
     await expectWorkStored();
+});
+
+test('a backup holds a recording that a full disk left unsaved', async () => {
+    await workOn();
+    storage.onChange = () => {
+        throw new Error('The disk is full');
+    };
+    expect(await finishRecording()).toBeNull();
+    storage.onChange = () => {};
+    const backup = await backUp();
+
+    await freshDevice();
+    await restore(backup);
+
+    await expectWorkStored();
+});
+
+test("a merge leaves the cache, where a browser keeps an unsaved recording's audio", async () => {
+    const piece = cachePath('capture/0');
+    await writeFile(piece, Uint8Array.of(1));
+    await restore(await backUp(), { mode: 'merge' });
+    expect(await fileSize(piece)).toBe(1);
 });
 
 test('no backup is offered while ink cannot be saved', async () => {

@@ -11,7 +11,6 @@ import { sweepMedia, withMediaHeld } from '@/services/database/mediaSweep';
 import type { Notebook } from '@/services/database/notebooks';
 import { loadSettings } from '@/services/database/settings';
 import {
-    CACHE_FOLDER,
     childPath,
     fileName,
     listFiles,
@@ -19,7 +18,6 @@ import {
     mediaPath,
     moveFile,
     releasePicked,
-    removePath,
     inLanes,
     withTempFolder,
     type PickedDocument,
@@ -43,7 +41,7 @@ export interface RestoredBackup extends RestorePlan {
 export type ChoosePlan = (notebooks: readonly Notebook[]) => Promise<RestorePlan | undefined>;
 
 /** Moves the staged rows' files in beside the library's. None is overwritten, so none is at risk. */
-async function placeMedia(folder: StoredPath, job: Job): Promise<void> {
+async function placeMedia({ mode }: RestorePlan, folder: StoredPath, job: Job): Promise<void> {
     const unpacked = new Set(await listFiles(folder));
     // Names are unique across folders and case, as a flat archive and iOS need them to be.
     const taken = new Set(
@@ -51,7 +49,8 @@ async function placeMedia(folder: StoredPath, job: Job): Promise<void> {
     );
     const places = await placeStagedMedia((path) => {
         const name = fileName(path);
-        const clashes = unpacked.has(name) && taken.has(name.toLowerCase());
+        // A row that comes without its file may have the library's, unless that keeps its owner.
+        const clashes = taken.has(name.toLowerCase()) && (unpacked.has(name) || mode === 'merge');
         return clashes ? path.replace(/\/[^.]+/, `/${newId()}`) : path;
     });
     await inLanes(
@@ -64,8 +63,7 @@ async function placeMedia(folder: StoredPath, job: Job): Promise<void> {
 async function adopt(plan: RestorePlan, folder: StoredPath, job: Job): Promise<void> {
     job.begin('placing');
     await narrowStaged(plan.selection);
-    await placeMedia(folder, job);
-    await removePath(CACHE_FOLDER);
+    await placeMedia(plan, folder, job);
     job.begin('switching');
     await (plan.mode === 'merge' ? mergeStaged(restoredName) : replaceWithStaged());
     await loadSettings();

@@ -216,6 +216,15 @@ it('stops when its note is deleted', async () => {
     expect([phase(), sound.recorder.released, await savedSeconds()]).toEqual([undefined, true, []]);
 });
 
+it('drops a restored recording that was never saved and names no file, and records again', async () => {
+    await write((sql) =>
+        sql.run("INSERT INTO recordings VALUES ('odd', ?, '../a.m4a', 0, 0, 'paused')", [NOTE]),
+    );
+    await recordFor(2);
+    await finishRecording();
+    expect(await savedSeconds()).toEqual([2]);
+});
+
 describe('a full disk', () => {
     it('refuses a new recording', async () => {
         storage.freeBytes = 20 * MB;

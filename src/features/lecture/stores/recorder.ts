@@ -190,11 +190,13 @@ export function resumeRecording(): Promise<void> {
     });
 }
 
-/** Stops and saves the running recording, if there is one. */
+/** Stops, saves and gives the running recording. With none running, it saves any left unsaved. */
 export function finishRecording(): Promise<Recording | null> {
     return inTurn(async () => {
         const { take } = useRecorder.getState();
-        return take && finish(take, null);
+        if (take) return finish(take, null);
+        await saveLeftovers();
+        return null;
     });
 }
 

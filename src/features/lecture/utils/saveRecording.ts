@@ -1,4 +1,5 @@
 import { indexStream, microphone, type Silence } from '@/services/audio';
+import { isMediaPath } from '@/services/database/mediaRefs';
 import { withMediaHeld } from '@/services/database/mediaSweep';
 import { deleteRecording, updateRecording, type Recording } from '@/services/database/recordings';
 import { fileSize, mediaPath, removePath } from '@/services/files';
@@ -13,6 +14,11 @@ interface Saved {
  * sound is dropped, and gives null. It can be tried again after a failure or a crash at any step.
  */
 export async function saveRecording(unsaved: Recording): Promise<Saved | null> {
+    // A backup can bring such a row, which would stand in the way of every new recording.
+    if (!isMediaPath(unsaved.filePath)) {
+        await deleteRecording(unsaved.id);
+        return null;
+    }
     const file = mediaPath(unsaved.filePath);
     // A browser writes through a second file, which no row names.
     const sound = await withMediaHeld(async () => {

@@ -10,14 +10,11 @@ const LARGEST_NUMBER = 8.64e15;
 
 const BROKEN_RULES = {
     'A row belongs to one that is missing': 'SELECT 1 FROM pragma_foreign_key_check',
+    // Each is one deeper than its parent, which also rules out a loop.
     'The sections are not a tree': `
-        WITH RECURSIVE reached AS (
-            SELECT id, notebook_id FROM sections WHERE parent_section_id IS NULL
-            UNION ALL
-            SELECT child.id, child.notebook_id FROM sections AS child JOIN reached
-            ON child.parent_section_id = reached.id AND child.notebook_id = reached.notebook_id
-        )
-        SELECT 1 FROM sections WHERE id NOT IN (SELECT id FROM reached)`,
+        SELECT 1 FROM sections AS own LEFT JOIN sections AS up ON up.id = own.parent_section_id
+        WHERE own.depth <> coalesce(up.depth, 0) + 1 OR own.notebook_id <> up.notebook_id`,
+    'A section has the id of a notebook': 'SELECT 1 FROM sections JOIN notebooks USING (id)',
     'A note is in a section of another notebook': `
         SELECT 1 FROM notes JOIN sections ON sections.id = section_id
         WHERE sections.notebook_id <> notes.notebook_id`,

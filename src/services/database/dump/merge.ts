@@ -10,6 +10,9 @@ export type RenameClash = (name: string, attempt: number) => string;
 /** Time was only spent once, so an entry that the library has gets no second id. */
 const HISTORY_TABLES = ['time_entries', 'focus_sessions'];
 
+/** The tree knows a notebook or a section by its id alone, so no id may be in both. */
+const FOLDER_TABLES = ['notebooks', 'sections'];
+
 const ON_CONFLICT: Readonly<Record<string, string>> = {
     tags: 'ON CONFLICT DO NOTHING',
     focus_sessions: 'ON CONFLICT DO NOTHING',
@@ -30,11 +33,20 @@ const JOIN_TAGS = `
     REPLACE INTO new_ids SELECT 'tags', arriving.id, present.id
     FROM staged.tags AS arriving JOIN main.tags AS present USING (caseless)`;
 
+// The one link that is not a column.
+const FOLLOW_LAST_VIEWS = `
+    UPDATE staged.notes SET last_view = coalesce(
+        (SELECT json_set(last_view, '$.pageId', new) FROM new_ids
+         WHERE owner = 'pages' AND old = last_view ->> 'pageId'),
+        last_view)
+    WHERE json_valid(last_view)`;
+
 async function renumberClashes(sql: Sql, table: Table): Promise<void> {
     if (HISTORY_TABLES.includes(table.name) || !columnNames(table).includes('id')) return;
+    const rivals = FOLDER_TABLES.includes(table.name) ? FOLDER_TABLES : [table.name];
     await sql.run(
         `INSERT INTO new_ids SELECT ?, id, ${RANDOM_UUID} FROM staged.${table.name}
-         WHERE id IN (SELECT id FROM main.${table.name})`,
+         WHERE ${rivals.map((rival) => `id IN (SELECT id FROM main.${rival})`).join(' OR ')}`,
         [table.name],
     );
 }
@@ -81,6 +93,7 @@ export function mergeStaged(renameClash: RenameClash): Promise<void> {
         await sql.script(NEW_IDS);
         for (const table of tables) await renumberClashes(sql, table);
         await sql.run(JOIN_TAGS);
+        await sql.run(FOLLOW_LAST_VIEWS);
         await seatNotebooks(sql, renameClash);
         for (const table of tables) {
             const values = table.columns.map((column) => remapped(table, column));
