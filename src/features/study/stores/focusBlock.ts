@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { clamp } from '@/page/model/geometry';
 import { newId } from '@/page/model/ids';
 import { saveFocusSession } from '@/services/database/focusSessions';
-import { defineSetting } from '@/services/database/settings';
+import { defineSetting, DEVICE_KEY_PREFIX } from '@/services/database/settings';
 
 export const FOCUS_MINUTES = { least: 5, most: 120, step: 5 } as const;
 
@@ -26,7 +26,11 @@ export type FocusBlock = v.InferOutput<typeof StoredBlock>;
 export const focusMinutes = defineSetting('focusMinutes', Minutes, 25);
 
 /** The block under way. It holds moments rather than a count, so it is true after a restart. */
-export const focusBlock = defineSetting('device.focusBlock', v.nullable(StoredBlock), null);
+export const focusBlock = defineSetting(
+    `${DEVICE_KEY_PREFIX}focusBlock`,
+    v.nullable(StoredBlock),
+    null,
+);
 
 const plannedMs = (block: FocusBlock): number => block.plannedMin * 60_000;
 
