@@ -7,7 +7,7 @@ import { useSheets } from '@/components/sheet/sheets';
 import { shieldLastPress, TapShield } from '@/components/TapShield';
 import { ToastHost } from '@/components/toasts';
 import { BackupScreen } from '@/features/backup';
-import { EditorScreen } from '@/features/editor';
+import { EditorScreen, prepareStage } from '@/features/editor';
 import { LectureHost } from '@/features/lecture';
 import { ContentsScreen } from '@/features/library';
 import { PdfHost } from '@/features/pdf';
@@ -52,6 +52,7 @@ export function Screens(): ReactNode {
         <NavigationContainer
             ref={navigator}
             theme={useNavigationTheme()}
+            onReady={prepareStage}
             onStateChange={shieldLastPress}
             documentTitle={{ formatter: () => t('launch.appName') }}
         >

@@ -1,1 +1,2 @@
 export { EditorScreen } from './screens/EditorScreen';
+export { prepareStage } from './utils/linkStage';

@@ -33,6 +33,8 @@ export interface EngineParts extends StrokeFinishers {
 export class PageEngine extends ViewMirror implements PageView {
     readonly tiles: TileCache;
     readonly contacts: Contacts;
+    /** Resolves once the page that the note opens on has been read. Its tiles report a failure. */
+    readonly firstRead: Promise<unknown>;
     private readonly unsubscribe: () => void;
     private readonly inTurn = takingTurns();
     /** Set once closing begins. It resolves when the stage has said and drawn its last. */
@@ -54,8 +56,7 @@ export class PageEngine extends ViewMirror implements PageView {
         );
         this.contacts = new Contacts(document, parts);
         this.unsubscribe = document.subscribe((edit) => this.follow(edit));
-        // The first page loads while the screen is still being laid out. Its tiles report a failure.
-        document.load(document.pages[this.pageIndex]!.id).catch(() => undefined);
+        this.firstRead = document.load(document.pages[this.pageIndex]!.id).catch(() => undefined);
     }
 
     get isSharp(): boolean {

@@ -20,7 +20,7 @@ export function mediaPath(relativePath: string): StoredPath {
     return childPath(MEDIA_FOLDER, relativePath);
 }
 
-/** A file that can be made again. The system or a restore may remove it at any time. */
+/** A file that can be made again. The system may remove it at any time. */
 export function cachePath(relativePath: string): StoredPath {
     return childPath(CACHE_FOLDER, relativePath);
 }

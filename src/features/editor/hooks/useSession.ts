@@ -5,6 +5,9 @@ import { currentThemeName } from '@/theme';
 import { PAGE_PALETTES } from '@/theme/pagePalette';
 import { Session } from '../utils/Session';
 
+/** A query takes a few round trips to start, and each would wait behind the editor's mounting. */
+const HEAD_START_MS = 16;
+
 async function openSession(noteId: string, pageId?: string): Promise<Session> {
     const note = await readNote(noteId);
     if (!note) throw new Error('The note no longer exists');
@@ -13,7 +16,9 @@ async function openSession(noteId: string, pageId?: string): Promise<Session> {
         keepsPdfColours: note.keepsPdfColours,
     };
     const session = new Session(note, await openNote(noteId), look, pageId);
-    markOpened(noteId).catch(() => undefined);
+    const { firstRead } = session.engine;
+    firstRead.then(() => markOpened(noteId)).catch(() => undefined);
+    await Promise.race([firstRead, new Promise((resolve) => setTimeout(resolve, HEAD_START_MS))]);
     return session;
 }
 

@@ -2,34 +2,39 @@ import type { GrDirectContext, Surface } from 'canvaskit-wasm';
 import { boundsOfSize, intersection } from '@/page/model/geometry';
 import { wrapCanvas } from '@/page/paint/skia.web';
 import type { Present } from '@/page/stage/messages';
+import { rehearse } from '@/page/stage/rehearse';
 
 const TEXTURE_BYTES = 128 * 1024 * 1024;
 
 /** A WebGL canvas that keeps its pixels, so that a frame draws only what changed. */
 export class WebScreen {
-    private element: HTMLCanvasElement | null = null;
+    private readonly element = document.createElement('canvas');
     private gpu: { handle: number; context: GrDirectContext } | null = null;
     private surface: Surface | null = null;
     private lastFrame: Parameters<Present> | null = null;
 
-    readonly attach = (element: HTMLCanvasElement | null): void => {
-        this.release();
-        // Browsers allow few contexts, and are slow to collect one.
-        if (!element)
-            this.element?.getContext('webgl2')?.getExtension('WEBGL_lose_context')?.loseContext();
-        this.element = element;
-        if (!element) return;
+    constructor() {
+        const { element } = this;
+        element.style = 'position: absolute; width: 100%; height: 100%; pointer-events: none';
         element.addEventListener('webglcontextlost', (event) => event.preventDefault());
         element.addEventListener('webglcontextrestored', () => {
             this.release();
             if (this.lastFrame) this.present(...this.lastFrame);
         });
-    };
+    }
+
+    readonly attach = (parent: HTMLElement | null): void => parent?.append(this.element);
+
+    /** Holds no note's pixels or textures, and has what a first frame needs compiled. */
+    standBy(): void {
+        rehearse(this.present);
+        this.lastFrame = null;
+        for (const bytes of [0, TEXTURE_BYTES]) this.gpu?.context.setResourceCacheLimitBytes(bytes);
+    }
 
     readonly present: Present = (screen, damage, paint) => {
         const { element } = this;
         this.lastFrame = [screen, damage, paint];
-        if (!element) return;
         const ratio = devicePixelRatio;
         const size = {
             width: Math.round(screen.width * ratio),

@@ -48,3 +48,6 @@ export function linkStage(setup: StageSetup, hear: (event: StageEvent) => void):
         ),
     };
 }
+
+/** Skia's views on a phone share a GPU context that needs no starting. */
+export function prepareStage(): void {}

@@ -3,20 +3,30 @@ import { createStage } from '@/page/stage/stage';
 import type { StageLink } from './types';
 import { WebScreen } from './WebScreen.web';
 
-const FILL = {
-    position: 'absolute',
-    width: '100%',
-    height: '100%',
-    pointerEvents: 'none',
-} as const;
+// Starting WebGL costs more than opening most notes, so each note passes its screen on.
+const spareScreens: WebScreen[] = [];
+const READING_MS = 200;
+
+function keepSpare(screen: WebScreen): void {
+    screen.standBy();
+    spareScreens.push(screen);
+}
+
+/** Starts the first screen once the next frame has shown, while the student is still reading it. */
+export function prepareStage(): void {
+    requestAnimationFrame(() => setTimeout(() => keepSpare(new WebScreen()), READING_MS));
+}
 
 /** A browser has one runtime. Events still wait their turn, as they do on a phone. */
 export function linkStage(setup: StageSetup, hear: (event: StageEvent) => void): StageLink {
-    const screen = new WebScreen();
+    const screen = spareScreens.pop() ?? new WebScreen();
     const stage = createStage(setup, screen.present, (event) => queueMicrotask(() => hear(event)));
     return {
-        send: stage.obey,
+        send: (command) => {
+            stage.obey(command);
+            if (command.type === 'close') keepSpare(screen);
+        },
         feed: stage.feed,
-        Screen: () => <canvas ref={screen.attach} style={FILL} />,
+        Screen: () => <div ref={screen.attach} />,
     };
 }
