@@ -1,4 +1,4 @@
-import { ClipOp, Skia, type SkImage } from '@shopify/react-native-skia';
+import { BlendMode, ClipOp, Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
 import { EMPTY_CONTENT } from '../model/content';
 import { inflate, intersection, overlaps, rectOf, union, type Bounds } from '../model/geometry';
 import type { Page } from '../model/page';
@@ -18,6 +18,14 @@ export interface Job {
 
 export interface Failure {
     readonly cause: unknown;
+}
+
+/** Skia would otherwise blend pixel by pixel, which takes as long as the rest of an erase move. */
+function copyOnto(canvas: SkCanvas, image: SkImage): void {
+    const paint = Skia.Paint();
+    paint.setBlendMode(BlendMode.Src);
+    canvas.drawImage(image, 0, 0, paint);
+    paint.dispose();
 }
 
 /** One square of one layer of a page, at one scale in pixels a point. */
@@ -119,7 +127,7 @@ export class Tile {
             const bitmap = makeBitmap(width, height);
             try {
                 const { canvas } = bitmap;
-                if (this.image) canvas.drawImage(this.image, 0, 0);
+                if (this.image) copyOnto(canvas, this.image);
                 canvas.translate(-pixels.left, -pixels.top);
                 if (clip) {
                     canvas.clipRect(rectOf(clip), ClipOp.Intersect, false);
