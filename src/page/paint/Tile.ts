@@ -20,7 +20,7 @@ export interface Failure {
     readonly cause: unknown;
 }
 
-/** Skia would otherwise blend pixel by pixel, which takes as long as the rest of an erase move. */
+/** Skia would otherwise blend pixel by pixel, which takes a fifth of a part-eraser move. */
 function copyOnto(canvas: SkCanvas, image: SkImage): void {
     const paint = Skia.Paint();
     paint.setBlendMode(BlendMode.Src);
