@@ -126,3 +126,19 @@ test("D4: a format 1 backup from the phone's code restores in the browser", asyn
         kept.rows.strokes.map(({ points }) => points),
     );
 });
+
+test('a restore finishes when garbage is collected during each read of the file', async ({
+    page,
+}) => {
+    await openBackups(page);
+    await page.evaluate(() => {
+        const { slice } = Blob.prototype;
+        Blob.prototype.slice = function (...range) {
+            window.gc({ type: 'major', execution: 'async' });
+            return slice.apply(this, range);
+        };
+    });
+    await chooseBackup(page, 'test/formats/1/phone.snbackup');
+    await press(page, 'Replace library');
+    await expect(page.getByText('Library restored')).toBeVisible();
+});

@@ -1,6 +1,7 @@
 import { openTab, press, stored } from './app';
 
 const LARGE_FILE_MS = 300_000;
+const EVERY_FAILURE = 'Your library is unchanged';
 
 /** From any tab. */
 export async function openBackups(page) {
@@ -31,11 +32,15 @@ export async function chooseBackup(page, file) {
 }
 
 /** Playwright's own waits back off to half a second, which the bench would count. */
-const untilShown = (page, text) =>
-    page.waitForFunction((wanted) => document.body.textContent.includes(wanted), text, {
-        polling: 25,
-        timeout: LARGE_FILE_MS,
-    });
+async function untilShown(page, text) {
+    const shown = await page.waitForFunction(
+        (texts) => texts.find((each) => document.body.textContent.includes(each)),
+        [text, EVERY_FAILURE],
+        { polling: 25, timeout: LARGE_FILE_MS },
+    );
+    if ((await shown.jsonValue()) !== text)
+        throw new Error(await page.getByRole('alert').innerText());
+}
 
 export async function replaceLibrary(page, file) {
     await chooseBackup(page, file);

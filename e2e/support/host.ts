@@ -12,6 +12,7 @@ export const LAUNCH_OPTIONS = {
         '--use-angle=swiftshader-webgl',
         '--enable-unsafe-swiftshader',
         '--use-fake-device-for-media-stream',
+        '--js-flags=--expose-gc',
     ],
 };
 

@@ -1,12 +1,12 @@
 // The page's own reads and writes are each a round trip to another process, through fresh buffers.
 // A stream that stays open, and a worker that writes directly, cost a quarter as much.
 import type { DocumentPickerAsset } from 'expo-document-picker';
-import { takingTurns } from '@/page/model/turns';
 import { callsTo } from '../workerCalls.web';
 import type { Bulk } from './bulk';
 import type { WriteReply, WriteRequest } from './bulkWorker';
 import { blobAt } from './disk.web';
-import type { Bytes, ByteSource } from './types';
+import { streamed } from './streamed.web';
+import type { Bytes } from './types';
 
 const WRITES_AHEAD = 4;
 const PIECE_BYTES = 2 ** 20;
@@ -27,34 +27,6 @@ function copyOf(piece: Uint8Array): Bytes {
 async function ask(request: WriteRequest): Promise<void> {
     const { bytes } = await callWriter(request);
     if (bytes) spares.push(bytes.buffer);
-}
-
-function streamed(blob: Blob): ByteSource {
-    const inTurn = takingTurns();
-    let reader: ReadableStreamBYOBReader | undefined;
-    let position = 0;
-    return {
-        size: blob.size,
-        read: (start, length) =>
-            inTurn(async () => {
-                let bytes = new Uint8Array(Math.max(0, Math.min(length, blob.size - start)));
-                if (!reader || start !== position) {
-                    await reader?.cancel();
-                    reader = blob.slice(start).stream().getReader({ mode: 'byob' });
-                }
-                position = start + bytes.length;
-                for (let filled = 0; filled < bytes.length;) {
-                    // Each read takes the buffer away and hands it back.
-                    const { value, done } = await reader.read(bytes.subarray(filled));
-                    if (done) throw new Error('The file changed while it was read');
-                    bytes = new Uint8Array(value.buffer);
-                    filled += value.length;
-                }
-                // Otherwise its pipe would stay until it is collected.
-                if (position >= blob.size) await reader.cancel();
-                return bytes;
-            }),
-    };
 }
 
 export const bulk: Bulk = {
