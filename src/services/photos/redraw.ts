@@ -1,4 +1,3 @@
-import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { Redraw } from './types';
 
@@ -16,7 +15,5 @@ export const redraw: Redraw = async (uri, resize, format, compress) => {
         return await resized.saveAsync({ format: FORMATS[format], compress });
     } finally {
         for (const each of held) each.release();
-        // The photo picker leaves a full-size copy there, with the original's location in it.
-        if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
     }
 };

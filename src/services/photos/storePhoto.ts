@@ -1,6 +1,6 @@
 import { newId } from '@/page/model/ids';
 import type { Size } from '@/page/model/ruling';
-import { mediaPath, releaseUri, takeIn } from '../files';
+import { mediaPath, releasePicked, releaseUri, takeIn } from '../files';
 import { NotAPictureError, type PickedPhoto } from './pickPhoto';
 import { redraw } from './redraw';
 
@@ -28,7 +28,7 @@ export async function storePhoto(picked: PickedPhoto): Promise<StoredPhoto> {
         .catch((cause) => {
             throw new NotAPictureError('The file could not be decoded', { cause });
         })
-        .finally(() => releaseUri(picked.uri));
+        .finally(() => releasePicked(picked.uri));
     const filePath = `photos/${newId()}.${format}`;
     await takeIn(uri, mediaPath(filePath)).finally(() => releaseUri(uri));
     return { filePath, width, height };
