@@ -71,6 +71,7 @@ function SheetLayer({ sheet, uppermost }: { sheet: Sheet; uppermost: boolean }):
                     <Block
                         role="dialog"
                         aria-modal
+                        aria-label={sheet.title}
                         testID={sheet.testID}
                         onAccessibilityEscape={dismiss}
                         gap="s"
