@@ -17,6 +17,7 @@ import {
     stored,
     test,
 } from './support';
+import { storedFiles } from './support/backup';
 import { canvasPicture, colourAt, colourGap, download, readPdf } from './support/export';
 import { importPdf, numberedPdf, numberShown } from './support/pdf';
 import { Glass, line, PEN } from './support/pen';
@@ -219,5 +220,26 @@ test('a notebook exports in tree order, with pages never shown, as a PDF or a ZI
             'filledCell',
             'ellipseTop',
         ]);
+    });
+
+    await test.step('a damaged part is left out only after a question', async () => {
+        await runSql(page, "UPDATE elements SET payload = '{}' WHERE type = 'table'");
+        const exports = async () =>
+            Object.keys(await storedFiles(page, 'temp'))
+                .filter((name) => name.endsWith('.pdf'))
+                .sort();
+        const before = await exports();
+        const question = page.getByRole('dialog', { name: 'This export is incomplete' });
+
+        await chooseFor(page, 'Bio/chem 🧪', 'Export');
+        await press(page, 'Export PDF');
+        await expect(question).toContainText('Part of “Slides” is damaged');
+        await press(question, 'Cancel');
+        await expect(button(page, 'Cancel')).toHaveCount(0);
+        expect(await exports()).toEqual(before);
+
+        await chooseFor(page, 'Bio/chem 🧪', 'Export');
+        await press(page, 'Export PDF');
+        expect(readPdf((await download(page, 'Export the rest')).path).sizes).toHaveLength(5);
     });
 });

@@ -13,5 +13,10 @@ export default {
     finishing: 'Finishing…',
     empty: 'There are no notes here to export.',
     pageFailed: 'Page {{page}} of “{{title}}” couldn’t be drawn, so nothing was exported.',
+    damaged: 'This export is incomplete',
+    damagedDetail_one: 'Part of “{{title}}” is damaged, and is left out.',
+    damagedDetail_other:
+        'Parts of {{count}} notes are damaged, and are left out. The first is “{{title}}”.',
+    exportRest: 'Export the rest',
     failed: 'The export failed. Check that the device has free space, then try again.',
 } as const;

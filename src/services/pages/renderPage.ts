@@ -4,7 +4,7 @@ import { paintPage } from '@/page/paint/painter';
 import type { PageAssets } from '@/page/paint/pictures';
 import type { Subject } from '@/page/paint/survey';
 import type { PagePalette } from '@/theme/pagePalette';
-import { readContent, readPageState } from '../database/pages';
+import { readContent, readPageState, type Salvage } from '../database/pages';
 import { loadFonts } from '../fonts';
 import { loadPrint } from '../pdf';
 import { loadPhoto } from '../photos';
@@ -19,10 +19,10 @@ interface RenderOptions {
 }
 
 /** What the painter needs of a stored page. */
-export async function readSubject(page: Page, palette: PagePalette): Promise<Subject> {
+export async function readSubject(page: Page, palette: PagePalette): Promise<Salvage<Subject>> {
     const [state, content] = await Promise.all([readPageState(page.id), readContent(page.id)]);
     const look = { palette, keepsPdfColours: state?.keepsPdfColours ?? false };
-    return { page, content: content.value, look };
+    return { value: { page, content: content.value, look }, damaged: content.damaged };
 }
 
 /** The stored page as one image, which the caller disposes of. Rejects if it can't be drawn. */
@@ -30,5 +30,6 @@ export async function renderPage(
     page: Page,
     { palette, scale, signal }: RenderOptions,
 ): Promise<SkImage> {
-    return paintPage(await readSubject(page, palette), pageAssets, scale, signal);
+    const { value: subject } = await readSubject(page, palette);
+    return paintPage(subject, pageAssets, scale, signal);
 }

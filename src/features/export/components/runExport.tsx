@@ -1,6 +1,14 @@
 import type { ReactNode } from 'react';
 import { create } from 'zustand';
-import { ActionButton, Block, Label, openSheet, ProgressBar, showFailure } from '@/components';
+import {
+    ActionButton,
+    askToConfirm,
+    Block,
+    Label,
+    openSheet,
+    ProgressBar,
+    showFailure,
+} from '@/components';
 import { t } from '@/i18n';
 import type { ItemRef } from '@/services/database/place';
 import { shareFile } from '@/services/share';
@@ -36,6 +44,14 @@ function ExportStatus({ onCancel }: { onCancel(): void }): ReactNode {
     );
 }
 
+function askToLeaveOutDamage(titles: string[]): Promise<boolean> {
+    return askToConfirm({
+        title: t('export.damaged'),
+        message: t('export.damagedDetail', { count: titles.length, title: titles[0]! }),
+        action: t('export.exportRest'),
+    });
+}
+
 /** Exports under a progress sheet, then offers the file. */
 export async function runExport(item: ItemRef, format: ExportFormat): Promise<void> {
     const stop = new AbortController();
@@ -55,6 +71,9 @@ export async function runExport(item: ItemRef, format: ExportFormat): Promise<vo
             palette: PAGE_PALETTES[currentThemeName()],
             signal: stop.signal,
             onProgress: useProgress.setState,
+            async onDamage(titles) {
+                if (!stop.signal.aborted && !(await askToLeaveOutDamage(titles))) stop.abort();
+            },
         });
         await shareFile(file, MIME_TYPES[format]);
     } catch (error) {

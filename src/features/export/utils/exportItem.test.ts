@@ -72,6 +72,27 @@ it('names a note whose only page is damaged', async () => {
     await expect(exportNotebook({ format: 'zip' })).rejects.toThrow('Page 1 of “Cells”');
 });
 
+it.each([
+    ['page', "UPDATE pages SET width = 'wide' WHERE page_index = 2", 3],
+    [
+        'stroke',
+        `INSERT INTO strokes SELECT 's', id, 0, 'pen', 'ink-dark', 1.6, x'ff', 0, NULL, NULL
+         FROM pages WHERE page_index = 2`,
+        4,
+    ],
+])('names the note with a damaged %s, and exports the rest', async (_, damage, pageCount) => {
+    await addNote(1);
+    await query("UPDATE notes SET title = 'Sound'");
+    await addNote(3);
+    await query(damage);
+    const onDamage = jest.fn();
+
+    const pdf = readPdf(fileURLToPath(nativeUri(await exportNotebook({ onDamage }))));
+
+    expect(onDamage.mock.calls).toEqual([[['Cells']]]);
+    expect(pdf.sizes).toHaveLength(pageCount);
+});
+
 it('shows ink that had not been saved yet, on its own page', async () => {
     const { document, close } = await openNote(await addNote(3));
     const pageId = document.pages[1].id;

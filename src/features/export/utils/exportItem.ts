@@ -4,7 +4,7 @@ import type { Page } from '@/page/model/page';
 import { nextTask } from '@/page/paint/nextTask';
 import { paintPage } from '@/page/paint/painter';
 import type { Subject } from '@/page/paint/survey';
-import { listPages } from '@/services/database/pages';
+import { readPages, type Salvage } from '@/services/database/pages';
 import type { ItemRef } from '@/services/database/place';
 import { walkNotes } from '@/services/database/tree';
 import {
@@ -29,6 +29,8 @@ export interface ExportJob {
     readonly palette: PagePalette;
     readonly signal: AbortSignal;
     onProgress(progress: ExportProgress): void;
+    /** Told which notes lack a damaged part, while the export can still be cancelled. */
+    onDamage(titles: string[]): Promise<void>;
 }
 
 interface NoteToPrint {
@@ -36,6 +38,8 @@ interface NoteToPrint {
     /** Its place in a ZIP. */
     readonly path: string;
     readonly pages: readonly Page[];
+    /** Counted as its pages are read. */
+    damagedRows: number;
 }
 
 type Draw = (page: Page) => Promise<SkImage>;
@@ -54,10 +58,10 @@ async function listNotes(item: ItemRef): Promise<{ name: string; notes: NoteToPr
     const notes: NoteToPrint[] = [];
     for (const { note, folders } of found) {
         const path = `${pathOf([...folders, { id: note.id, name: note.title }])}.pdf`;
-        const pages = await listPages(note.id);
+        const { value: pages, damaged } = await readPages(note.id);
         // Only damage leaves a note with no page.
         if (pages.length === 0) throw pageRefusal(note.title, 1);
-        notes.push({ title: note.title, path, pages });
+        notes.push({ title: note.title, path, pages, damagedRows: damaged });
     }
     return { name, notes };
 }
@@ -67,12 +71,14 @@ function pageDrawer(notes: readonly NoteToPrint[], job: ExportJob): Draw {
     const { palette, signal, onProgress } = job;
     const queue = notes.flatMap((note) => note.pages);
     let done = 0;
-    let reading: Promise<Subject> | undefined;
+    let reading: Promise<Salvage<Subject>> | undefined;
     return async (page) => {
         await nextTask();
         stopIfCancelled(job);
+        const note = notes.find(({ pages }) => pages.includes(page))!;
         try {
-            const subject = await (reading ?? readSubject(page, palette));
+            const { value: subject, damaged } = await (reading ?? readSubject(page, palette));
+            note.damagedRows += damaged;
             // The next page's rows are read while this one is painted, and fail in their own turn.
             const next = queue[done + 1];
             reading = next && readSubject(next, palette);
@@ -81,8 +87,7 @@ function pageDrawer(notes: readonly NoteToPrint[], job: ExportJob): Draw {
             onProgress({ done: ++done, total: queue.length });
             return image;
         } catch (cause) {
-            const { title, pages } = notes.find((note) => note.pages.includes(page))!;
-            throw pageRefusal(title, pages.indexOf(page) + 1, cause);
+            throw pageRefusal(note.title, note.pages.indexOf(page) + 1, cause);
         }
     };
 }
@@ -109,6 +114,8 @@ export async function exportItem(job: ExportJob): Promise<StoredPath> {
         if (job.format === 'zip') await printZip(file, notes, draw);
         else
             await printPdf(file, { title: name, pages: notes.flatMap(({ pages }) => pages), draw });
+        const damaged = notes.filter(({ damagedRows }) => damagedRows > 0);
+        if (damaged.length > 0) await job.onDamage(damaged.map(({ title }) => title));
         stopIfCancelled(job);
         return file;
     } catch (error) {
