@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { added } from '@/page/model/edit';
 import { paperFormat } from '@/page/model/page';
@@ -75,6 +76,11 @@ it('names a note whose only page is damaged', async () => {
 it.each([
     ['page', "UPDATE pages SET width = 'wide' WHERE page_index = 2", 3],
     [
+        'set of pages',
+        "UPDATE pages SET width = 'wide' WHERE note_id = (SELECT id FROM notes WHERE title = 'Cells')",
+        1,
+    ],
+    [
         'stroke',
         `INSERT INTO strokes SELECT 's', id, 0, 'pen', 'ink-dark', 1.6, x'ff', 0, NULL, NULL
          FROM pages WHERE page_index = 2`,
@@ -91,6 +97,19 @@ it.each([
 
     expect(onDamage.mock.calls).toEqual([[['Cells']]]);
     expect(pdf.sizes).toHaveLength(pageCount);
+});
+
+it('gives a note with no page left no file in a ZIP', async () => {
+    await addNote(1);
+    await query("UPDATE notes SET title = 'Sound'");
+    await query(`DELETE FROM pages WHERE note_id = '${await addNote(1)}'`);
+    const onDamage = jest.fn();
+
+    const zip = fileURLToPath(nativeUri(await exportNotebook({ format: 'zip', onDamage })));
+
+    expect(onDamage.mock.calls).toEqual([[['Cells']]]);
+    const names = execFileSync('unzip', ['-Z1', zip], { encoding: 'utf8' });
+    expect(names.match(/\w+\.pdf/g)).toEqual(['Sound.pdf']);
 });
 
 it('shows ink that had not been saved yet, on its own page', async () => {

@@ -38,8 +38,8 @@ interface NoteToPrint {
     /** Its place in a ZIP. */
     readonly path: string;
     readonly pages: readonly Page[];
-    /** Counted as its pages are read. */
-    damagedRows: number;
+    /** Damage on a page shows only once the page is read. */
+    damaged: boolean;
 }
 
 type Draw = (page: Page) => Promise<SkImage>;
@@ -60,8 +60,7 @@ async function listNotes(item: ItemRef): Promise<{ name: string; notes: NoteToPr
         const path = `${pathOf([...folders, { id: note.id, name: note.title }])}.pdf`;
         const { value: pages, damaged } = await readPages(note.id);
         // Only damage leaves a note with no page.
-        if (pages.length === 0) throw pageRefusal(note.title, 1);
-        notes.push({ title: note.title, path, pages, damagedRows: damaged });
+        notes.push({ title: note.title, path, pages, damaged: damaged > 0 || pages.length === 0 });
     }
     return { name, notes };
 }
@@ -78,7 +77,7 @@ function pageDrawer(notes: readonly NoteToPrint[], job: ExportJob): Draw {
         const note = notes.find(({ pages }) => pages.includes(page))!;
         try {
             const { value: subject, damaged } = await (reading ?? readSubject(page, palette));
-            note.damagedRows += damaged;
+            note.damaged ||= damaged > 0;
             // The next page's rows are read while this one is painted, and fail in their own turn.
             const next = queue[done + 1];
             reading = next && readSubject(next, palette);
@@ -106,15 +105,17 @@ export async function exportItem(job: ExportJob): Promise<StoredPath> {
     await saveOpenNotes();
     const { name, notes } = await listNotes(job.item);
     if (notes.length === 0) throw new ExportRefusal(t('export.empty'));
+    const readable = notes.filter(({ pages }) => pages.length > 0);
+    if (readable.length === 0) throw pageRefusal(notes[0]!.title, 1);
 
     const draw = pageDrawer(notes, job);
     const folder = newTempFolder();
     const file = childPath(folder, `${safeName(name, t('common.untitled'))}.${job.format}`);
     try {
-        if (job.format === 'zip') await printZip(file, notes, draw);
+        if (job.format === 'zip') await printZip(file, readable, draw);
         else
             await printPdf(file, { title: name, pages: notes.flatMap(({ pages }) => pages), draw });
-        const damaged = notes.filter(({ damagedRows }) => damagedRows > 0);
+        const damaged = notes.filter((note) => note.damaged);
         if (damaged.length > 0) await job.onDamage(damaged.map(({ title }) => title));
         stopIfCancelled(job);
         return file;
